@@ -1,0 +1,57 @@
+import type { FailReason, ShipmentStatus } from "./run";
+
+interface EventBase {
+  clientId: string;
+  /** The phone's clock. It never decides order. */
+  at: string;
+}
+
+export interface StatusEvent extends EventBase {
+  type: "status";
+  shipmentId: string;
+  from: ShipmentStatus;
+  to: ShipmentStatus;
+  lat?: number | null;
+  lng?: number | null;
+  runId?: string | null;
+  /** As it stood before this event. */
+  attempt?: number | null;
+  codCollected?: number | null;
+  reason?: FailReason | null;
+  note?: string | null;
+  arrivedAt?: string | null;
+}
+
+export type RunEvent = EventBase & { type: "run"; runId: string } & (
+    | { action: "start"; lat?: number | null; lng?: number | null }
+    | { action: "order"; stopOrder: string[]; approximate: boolean }
+    | { action: "close" }
+  );
+
+export type RiderEvent = StatusEvent | RunEvent;
+
+/** `after` names the event just before this one that the phone still holds unanswered. */
+export type SentEvent = RiderEvent & { after?: string | null };
+
+export const REJECTION_CODES = [
+  "reassigned",
+  "stale",
+  "attempts_exhausted",
+  "run_closed",
+  "open_stops",
+  "invalid",
+] as const;
+
+export type RejectionCode = (typeof REJECTION_CODES)[number];
+
+export interface Rejection {
+  code: RejectionCode;
+  message: string;
+}
+
+export type Verdict = { result: "applied"; seq: number } | ({ result: "rejected" } & Rejection);
+
+export type Ack = { clientId: string } & (Verdict | { result: "retry" });
+
+/** The most events that a phone sends without an answer. */
+export const SEND_WINDOW = 256;
