@@ -1,0 +1,40 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import Icon from "./Icon";
+import Text from "./Text";
+
+export interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string | null;
+}
+
+/** The frame of any input: its label above, and its error or hint below. */
+export default function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: LabelledProps & { children: ReactNode }): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <Text variant="label">{label}</Text>
+      {children}
+      {error ? (
+        <View role="alert" className="flex-row gap-1.5">
+          <View className="pt-0.5">
+            <Icon icon={CircleAlert} color="danger" size={16} />
+          </View>
+          <Text variant="label" color="danger" className="flex-1">
+            {error}
+          </Text>
+        </View>
+      ) : hint ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Choice from "./Choice";
+import Labelled, { type LabelledProps } from "./Labelled";
+
+export interface Option<T> {
+  value: T;
+  label: string;
+  detail?: string;
+  disabled?: boolean;
+}
+
+interface OptionGroupProps<T> extends LabelledProps {
+  options: readonly Option<T>[];
+  value: T | null;
+  onChange: (value: T) => void;
+  /** "chips" puts short options side by side, wrapping as needed. */
+  layout?: "list" | "chips";
+  /** Leaves the label to screen readers, where the options explain themselves. */
+  hideLabel?: boolean;
+}
+
+export default function OptionGroup<T extends string | number | boolean>({
+  options,
+  value,
+  onChange,
+  layout = "list",
+  hideLabel,
+  ...frame
+}: OptionGroupProps<T>): ReactElement {
+  const chips = layout === "chips";
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={frame.label}
+      className={chips ? "flex-row flex-wrap gap-2" : "gap-2"}
+    >
+      {options.map(({ value: own, ...option }) => (
+        <Choice
+          key={String(own)}
+          kind="radio"
+          chip={chips}
+          checked={own === value}
+          onPress={() => onChange(own)}
+          {...option}
+        />
+      ))}
+    </View>
+  );
+  return hideLabel ? group : <Labelled {...frame}>{group}</Labelled>;
+}
