@@ -1,6 +1,30 @@
+import type { User } from "@/domain/account";
+import type { BoardRow } from "@/domain/board";
 import type { Rejection, RiderEvent } from "@/domain/events";
+import type { FeedEntry } from "@/domain/feed";
 import type { RunSnapshot } from "@/domain/run";
 import type { Ping } from "@/domain/track";
+import type { Fetch, Timers } from "@/services/api";
+
+export interface Clock extends Timers {
+  /** Epoch milliseconds. It can jump, so it labels things and never decides their order. */
+  now(): number;
+}
+
+/** One connection. It is never reopened: each attempt gets a new one. */
+export interface Wire {
+  emit(name: string, payload: unknown, onAck: (ack: unknown) => void): void;
+  close(): void;
+}
+
+export interface WireListener {
+  opened(): void;
+  /** The connection failed or ended. `code` is the server's reason for refusing it, if it gave one. */
+  closed(code?: string): void;
+  received(name: string, payload: unknown): void;
+}
+
+export type OpenSocket = (baseUrl: string, token: string, listener: WireListener) => Wire;
 
 /** Synchronous, with no transactions and unordered keys. `set` throws when the disk is full. */
 export interface Shelf {
@@ -29,6 +53,8 @@ export interface FileVault {
 export interface ActionRecord {
   path: string;
   body: { clientId: string } & Record<string, unknown>;
+  /** A field of the API's answer, which tells it from a captive portal's JSON. */
+  expect?: string;
 }
 
 export interface ActionFile {
@@ -36,6 +62,7 @@ export interface ActionFile {
   contentType: string;
   /** Where to PUT it. `:podId` stands for the id in the answer to the action's record. */
   path: string;
+  expect?: string;
 }
 
 /** One tap. */
@@ -59,14 +86,17 @@ export interface WaitingAction extends ActionDraft {
   nextTryAt: number | null;
 }
 
+export interface Reason {
+  code: string;
+  message: string;
+}
+
 /** The server's no, kept until the user dismisses it. */
-export interface Refusal {
+export interface Refusal extends Reason {
   id: string;
   kind: string;
   subject: string;
   label: string;
-  code: string;
-  message: string;
   at: string;
   /** Proof that the server would not store is still on this phone and needs attention. */
   holdsProof: boolean;
@@ -75,6 +105,27 @@ export interface Refusal {
 }
 
 export type StopSync = { state: "waiting" } | ({ state: "rejected" } & Rejection);
+
+/** An action that the server has taken in full. */
+export interface Answered {
+  id: string;
+  kind: string;
+  subject: string;
+  /** The server's JSON for the last record or file of the action; null if it had only events. */
+  answer: unknown;
+}
+
+export interface BoardState {
+  status: "live" | "catching-up" | "offline";
+  /** Null until the first board arrives. A row that did not change keeps its object. */
+  rows: readonly BoardRow[] | null;
+  /** The last feed entry seen. */
+  seq: number;
+  /** Add it to the phone's clock to get the server's. */
+  serverOffsetMs: number;
+  /** Why the server would not send the board. */
+  error: string | null;
+}
 
 export interface SyncState {
   /** "live" on the socket, "http" when only HTTP gets through. */
@@ -90,12 +141,37 @@ export interface SyncState {
   refusals: readonly Refusal[];
   /** By shipment id. A stop that is not here has nothing unsent. Unchanged values keep their object. */
   stopSync: Readonly<Record<string, StopSync>>;
+  /** Kept up for staff only. */
+  board: BoardState;
+}
+
+export interface SyncDeps {
+  /** The id keeps users' outboxes apart on one shelf. Riders get the run, and staff the board. */
+  user: Pick<User, "id" | "role">;
+  baseUrl: string;
+  token: string;
+  shelf: Shelf;
+  vault: FileVault;
+  newId(): string;
+  openSocket: OpenSocket;
+  /** The session has ended. The engine has stopped, and the outbox stays for the next sign-in. */
+  onUnauthorized(): void;
+  /** A fault of the phone's own, such as a full disk. Network failures show in the state instead. */
+  onError(error: unknown): void;
+  /** These three default to the platform's. */
+  fetch?: Fetch;
+  clock?: Clock;
+  random?: () => number;
 }
 
 /** One signed-in user's outbox and connection. */
 export interface SyncEngine {
   getState(): SyncState;
   subscribe(listener: (state: SyncState) => void): () => void;
+  /** Called just before the action leaves `waiting`. A refused one shows in `refusals` instead. */
+  onAnswered(listener: (answered: Answered) => void): () => void;
+  /** For staff: each feed entry once, in order. */
+  onFeed(listener: (entries: readonly FeedEntry[]) => void): () => void;
   /** Stores the action under one key and returns its id. Throws, storing nothing, if that fails. */
   submit(draft: ActionDraft): string;
   addPing(ping: Ping): void;
@@ -109,7 +185,10 @@ export interface SyncEngine {
   refresh(): Promise<void>;
   /** For the background task: sends what it can over HTTP and relies on no timer. */
   drainOverHttp(): Promise<void>;
+  /** Does nothing to a refusal that holds proof. */
   dismissRefusal(id: string): void;
+  /** Deletes proof that needs attention, for good. Ask the user first. */
+  discardProof(id: string): void;
   /** Puts proof that needs attention back in the queue. */
   retryRefusal(id: string): void;
   /** Names of the files that waiting actions and refusals still need. */

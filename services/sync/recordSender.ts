@@ -1,0 +1,54 @@
+import { ApiError, isJsonObject } from "@/services/api";
+import type { SyncContext } from "./context";
+import { createLane, type Lane } from "./lane";
+import type { Ledger } from "./ledger";
+import { awaitsEvents, awaitsRecord, carriesProof, filesToTry, type OutboxEntry } from "./outbox";
+
+function podIdIn(answer: unknown): string | undefined {
+  const id = isJsonObject(answer) && isJsonObject(answer.pod) ? answer.pod.id : undefined;
+  return typeof id === "string" ? id : undefined;
+}
+
+/** Posts records in tap order, each once the events before it are answered. */
+export function createRecordSender(
+  context: SyncContext,
+  ledger: Ledger,
+  mustYield: () => boolean,
+): Lane {
+  function nextInLine(): OutboxEntry | undefined {
+    for (const entry of ledger.outbox.entries) {
+      if (awaitsEvents(entry)) return undefined;
+      if (awaitsRecord(entry)) return entry;
+      // A document is a record in its own right: the application must not overtake it.
+      if (!carriesProof(entry) && filesToTry(entry).length > 0) return undefined;
+    }
+    return undefined;
+  }
+
+  async function send(signal: AbortSignal): Promise<void> {
+    const entry = nextInLine();
+    const { record, events } = entry?.action ?? {};
+    if (!entry || !record) return;
+    try {
+      const options = { signal, expect: record.expect };
+      const answer = await context.api.post(record.path, record.body, options);
+      if (!signal.aborted) ledger.recordStored(entry, answer, podIdIn(answer));
+    } catch (error) {
+      if (signal.aborted || !(error instanceof ApiError)) throw error;
+      // A 409 that carries the pod has stored it for review, and its files can follow.
+      const podId = podIdIn(error.body);
+      if (podId) return ledger.recordStored(entry, error.body, podId);
+      if (error.isFinal) return ledger.recordRefused(entry, error);
+      // The event was answered, so the server has been restored from a backup older than it.
+      if (error.code === "event_pending" && events) {
+        await context.api.post("/events", { events }, { signal });
+      }
+      throw error;
+    }
+  }
+
+  return createLane(context, {
+    isDue: (draining) => (draining || !mustYield()) && nextInLine() !== undefined,
+    send,
+  });
+}

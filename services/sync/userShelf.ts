@@ -1,0 +1,70 @@
+import { parseJsonObject } from "@/services/api";
+import type { Shelf } from "./types";
+
+export const FORMAT_VERSION = 1;
+
+export interface ShelfItem<T> {
+  key: string;
+  text: string;
+  /** Undefined when the text is damaged, or is in a later release's format. */
+  value: T | undefined;
+}
+
+/** One user's part of the shelf, holding versioned JSON. */
+export interface UserShelf {
+  /** Everything whose key starts with `prefix`, in key order. */
+  read<T>(prefix: string): ShelfItem<T>[];
+  /** For what the user has just done: throws if it cannot be stored. */
+  writeNow(key: string, value: object): void;
+  /**
+   * For what the server has answered, which it can answer again. If the disk is full, this write
+   * and all later ones wait in memory, in order, and sending goes on. Null removes the key.
+   * Returns whether everything so far is stored.
+   */
+  write(key: string, value: object | null): boolean;
+}
+
+const encode = (value: object): string => JSON.stringify({ v: FORMAT_VERSION, ...value });
+
+function decode<T>(text: string): T | undefined {
+  const { v, ...value } = parseJsonObject(text) ?? {};
+  return v === FORMAT_VERSION ? (value as T) : undefined;
+}
+
+export function openUserShelf(
+  shelf: Shelf,
+  userId: string,
+  report: (error: unknown) => void,
+): UserShelf {
+  const root = `${userId}/`;
+  const unwritten = new Map<string, object | null>();
+  let failing = false;
+
+  return {
+    read: <T>(prefix: string) =>
+      shelf
+        .keys()
+        .filter((key) => key.startsWith(root + prefix))
+        .sort()
+        .map((key) => {
+          const text = shelf.get(key) ?? "";
+          return { key: key.slice(root.length), text, value: decode<T>(text) };
+        }),
+    writeNow: (key, value) => shelf.set(root + key, encode(value)),
+    write(newKey, newValue) {
+      unwritten.set(newKey, newValue);
+      try {
+        for (const [key, value] of unwritten) {
+          if (value) shelf.set(root + key, encode(value));
+          else shelf.remove(root + key);
+          unwritten.delete(key);
+        }
+        failing = false;
+      } catch (error) {
+        if (!failing) report(error);
+        failing = true;
+      }
+      return !failing;
+    },
+  };
+}
