@@ -1,0 +1,38 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import Papa from "papaparse";
+import { findHeader, HEADER_WITHIN_ROWS } from "./columns";
+import { UnreadableManifest, type Sheet } from "./sheet";
+
+const SEPARATORS = [",", "\t", ";", "|"];
+
+function split(text: string, delimiter: string, preview = 0): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { delimiter, preview, newline: "\n" });
+}
+
+/** CSV or TSV, in UTF-8 or with the byte order mark of Excel's Unicode text. */
+export function readTextSheet(bytes: Uint8Array): Sheet {
+  const text = legacyHookDecode(bytes, "utf-8").replace(/\r\n?/g, "\n");
+
+  const garbled = text.search(/[\0\ufffd]/);
+  if (garbled >= 0) {
+    const line = text.slice(0, garbled).split("\n").length;
+    throw new UnreadableManifest(
+      `Line ${line} has bytes that are not UTF-8 text, so the file's encoding is not supported. ` +
+        `Save it as "CSV UTF-8", "Unicode Text" or .xlsx.`,
+    );
+  }
+
+  // A title above the header misleads Papa's own guess, so take the separator that finds headings.
+  const known = SEPARATORS.map(
+    (separator) => findHeader(split(text, separator, HEADER_WITHIN_ROWS).data).known,
+  );
+  const { data, errors } = split(text, SEPARATORS[known.indexOf(Math.max(...known))]!);
+  const misquotedRows = new Set(errors.map((error) => (error.row ?? 0) + 1));
+  return {
+    rows: data,
+    problems: [...misquotedRows].map((row) => ({
+      row,
+      message: `has a quotation mark that is not closed. Inside quoted text, write " as "".`,
+    })),
+  };
+}
