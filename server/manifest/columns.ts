@@ -20,11 +20,16 @@ function plain(text: string): string {
 
 /** Exports write '0123 or ="0123" to stop a spreadsheet from reading a code as a number. */
 const code = (text: string): string => plain(text).replace(/^(?:'(.*)|="(.*)")$/, "$1$2");
-const digits = (text: string): string => code(text).replace(/^(\d+)\.0{1,2}$/, "$1");
+/** A phone number or pincode that a spreadsheet formatted as a number, like 411,038.00. */
+const digits = (text: string): string =>
+  code(text).replace(/^(\d{1,3}(?:,\d{2,3})+|\d+)(?:\.0{1,2})?$/, (_, whole: string) =>
+    whole.replaceAll(",", ""),
+  );
 const asWritten = (text: string): string => text;
 
 function decimal(text: string): string | number {
-  return /^[+-]?(?:\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : text;
+  const numeric = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i.test(text);
+  return numeric && Number.isFinite(Number(text)) ? Number(text) : text;
 }
 
 export const COLUMNS: Record<ShipmentField, Column> = {

@@ -8,7 +8,7 @@ import { readTextSheet } from "./textSheet";
 const MOST_FILE_MB = 32;
 const ZIP_SIGNATURE = "504b0304";
 const OLD_OFFICE_SIGNATURE = "d0cf11e0";
-const TOTAL = /^(?:grand |sub-? ?)?totals?\b/i;
+const TOTAL = /^(?:grand |sub-? ?)?totals?(?:$|[\s:])/i;
 /** What Excel's plain "CSV" leaves of a word in an Indian script. */
 const LOST_LETTERS = /(?:^|[\s,])\?{3,}(?:$|[\s,])|^\?[?\s]*$/;
 const WORDED_FIELDS: ShipmentField[] = ["customerName", "address"];
@@ -50,8 +50,8 @@ function locateColumns(headings: string[], row: number): Map<ShipmentField, numb
 function isFurniture(cells: string[], columnOf: Manifest["columnOf"]): boolean {
   const cell = (field: ShipmentField): string => cells[columnOf.get(field)!] ?? "";
   if (fieldOf(cell("awb")) === "awb" && fieldOf(cell("address")) === "address") return true;
-  const labelled = TOTAL.test(cells.find((text) => text !== "") ?? "");
-  return labelled && cell("customerPhone") === "" && cell("pincode") === "";
+  const label = cells.find((text) => text !== "") ?? "";
+  return TOTAL.test(label) && WORDED_FIELDS.every((field) => ["", label].includes(cell(field)));
 }
 
 function addRow(manifest: Manifest, cells: string[], index: number): void {

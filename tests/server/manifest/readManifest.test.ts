@@ -52,7 +52,7 @@ describe("files as branches save them", () => {
     ["other spellings", csv([HEADER.map((name) => name.toUpperCase().replace(" ", "_")), row()])],
     [
       "a repeated header and a total",
-      csv([...plain, HEADER, ["Total", "", "", "", "", "", "449"]]),
+      csv([...plain, HEADER, ["Total", "", "", "", "", "411038", "449"]]),
     ],
     ["a workbook with a cover sheet", xlsx({ Cover: [["Notes"]], Today: titled })],
     [
@@ -74,6 +74,8 @@ describe("files as branches save them", () => {
     ["AWB", '="007700000001"', {}],
     ["AWB", "12E345", { awb: "12E345" }],
     ["Pincode", "411 038", {}],
+    ["Pincode", "4,11,038.00", {}],
+    ["Lat", "1.85E+01", {}],
     ["Priority", " URGENT ", { priority: "urgent" }],
     ["Priority", "", { priority: "normal" }],
   ])("reads the %s %j", async (heading, cell, fields) => {
