@@ -1,0 +1,84 @@
+import { createRequire } from "node:module";
+import type { ExpoConfig } from "expo/config";
+import type * as Colors from "./theme/colors";
+
+// Expo compiles only this file, so the theme is loaded through tsx.
+const here = `${__dirname}/app.config.ts`;
+const colors: typeof Colors = createRequire(here)("tsx/cjs/api").require("./theme/colors.ts", here);
+const { light, dark } = colors.PALETTES;
+
+const APP_ID = process.env.COURIER_APP_ID || "app.courier.rider";
+const ANDROID_MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
+const IOS_MAPS_KEY = process.env.GOOGLE_MAPS_IOS_KEY || undefined;
+
+const LOCATION_USE =
+  "Your location orders your route, marks each proof of delivery, and is shared with your branch until you close the day.";
+
+const android = (names: string[]): string[] => names.map((name) => `android.permission.${name}`);
+
+const config: ExpoConfig = {
+  name: "Courier Rider",
+  slug: "courier-delivery-rider",
+  version: "0.1.0",
+  scheme: "courier-rider",
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  android: {
+    package: APP_ID,
+    // A restored outbox would be a second phone sending the same day.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/silhouette.png",
+      backgroundColor: light.canvas,
+    },
+    // The task manager's jobs are persisted, and Android refuses those without this.
+    permissions: android(["RECEIVE_BOOT_COMPLETED"]),
+    blockedPermissions: android(["SYSTEM_ALERT_WINDOW", "VIBRATE", "READ_EXTERNAL_STORAGE"]),
+  },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: false },
+  web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    "expo-router",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/adaptive-icon.png",
+        imageWidth: 240,
+        backgroundColor: light.canvas,
+        dark: { image: "./assets/splash-dark.png", backgroundColor: dark.canvas },
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_USE,
+        locationAlwaysAndWhenInUsePermission: LOCATION_USE,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/notification.png",
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "The camera takes photos for proof of delivery and of your documents.",
+        photosPermission: "Choose a photo for proof of delivery or for one of your documents.",
+        microphonePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      "react-native-maps",
+      { androidGoogleMapsApiKey: ANDROID_MAPS_KEY, iosGoogleMapsApiKey: IOS_MAPS_KEY },
+    ],
+    "./plugins/withReleaseRules.cjs",
+  ],
+  // Taken from the same settings as the native keys, so the map is never mounted without one.
+  extra: { streetMap: { android: Boolean(ANDROID_MAPS_KEY), ios: Boolean(IOS_MAPS_KEY) } },
+};
+
+export default config;

@@ -1,0 +1,47 @@
+import { Directory, File, Paths } from "expo-file-system";
+import type { FileStore } from "./fileStoreTypes";
+
+// Worked out at each use: the system moves the documents folder when the app is updated.
+const folder = (): Directory => new Directory(Paths.document, "vault");
+const stored = (name: string): File => new File(folder(), name);
+
+function newFile(name: string): File {
+  folder().create({ intermediates: true, idempotent: true });
+  return stored(name);
+}
+
+const isTemporary = (uri: string): boolean => uri.startsWith(Paths.cache.uri);
+
+function deleteIfThere(file: File): void {
+  if (file.exists) file.delete();
+}
+
+export const fileStore: FileStore = {
+  async adopt(name, uri) {
+    // Anything outside our cache is the user's own file.
+    if (isTemporary(uri)) await new File(uri).move(newFile(name));
+    else await new File(uri).copy(newFile(name));
+  },
+  async write(name, bytes) {
+    const file = newFile(name);
+    file.create();
+    file.write(bytes);
+  },
+  names: async () =>
+    folder().exists
+      ? folder()
+          .list()
+          .map((file) => file.name)
+      : [],
+  exists: async (name) => stored(name).exists,
+  size: async (name) => stored(name).size,
+  bytes: (name) => stored(name).bytes(),
+  uri: async (name) => stored(name).uri,
+  remove: async (name) => deleteIfThere(stored(name)),
+  upload: (name, { url, headers, signal }) =>
+    stored(name).upload(url, { httpMethod: "PUT", headers, signal }),
+  temporarySize: async (uri) => new File(uri).size,
+  discardTemporary(uri) {
+    if (isTemporary(uri)) deleteIfThere(new File(uri));
+  },
+};

@@ -1,0 +1,2 @@
+/** Lets the app itself open with no network. An installed app already does. */
+export function keepAppOffline(): void {}

@@ -1,0 +1,23 @@
+import { newId } from "./ids";
+
+// Tabs share storage but not memory, so the tab last used holds the outbox and the others rest.
+const HOLDER = "courier.outboxHolder.";
+const thisTab = newId();
+
+export const isInForeground = (): boolean => document.visibilityState === "visible";
+
+export function onForeground(listener: () => void): void {
+  document.addEventListener("visibilitychange", () => isInForeground() && listener());
+  window.addEventListener("focus", listener);
+}
+
+export function claimOutbox(userId: string): void {
+  localStorage.setItem(HOLDER + userId, thisTab);
+}
+
+export const holdsOutbox = (userId: string): boolean =>
+  localStorage.getItem(HOLDER + userId) === thisTab;
+
+export function onOutboxClaimed(listener: () => void): void {
+  window.addEventListener("storage", ({ key }) => key?.startsWith(HOLDER) && listener());
+}

@@ -1,0 +1,44 @@
+import * as Linking from "expo-linking";
+import { Platform } from "react-native";
+import type { MapApp } from "@/domain/account";
+import { hasPoint } from "@/domain/geo";
+import type { Stop } from "@/domain/run";
+
+export type ChosenMapApp = Exclude<MapApp, "ask">;
+type Destination = Pick<Stop, "lat" | "lng" | "address" | "pincode">;
+
+/** A browser has no settings page to link to. */
+export const CAN_OPEN_SETTINGS = Platform.OS !== "web";
+
+function directionsUrl(stop: Destination, app: ChosenMapApp): string {
+  const place = encodeURIComponent(
+    hasPoint(stop) ? `${stop.lat},${stop.lng}` : `${stop.address}, ${stop.pincode}`,
+  );
+  if (app === "google") {
+    return `https://www.google.com/maps/dir/?api=1&destination=${place}&travelmode=two-wheeler`;
+  }
+  return Platform.OS === "ios" ? `maps://?daddr=${place}` : `geo:0,0?q=${place}`;
+}
+
+// `canOpenURL` says no to anything that the manifest does not list, so just try.
+async function open(url: string, failure: string): Promise<void> {
+  if (Platform.OS === "web" && url.startsWith("https:")) {
+    // Linking would replace the page, and the outbox sends only while it is open.
+    window.open(url, "_blank", "noopener");
+    return;
+  }
+  await Linking.openURL(url).catch((cause: unknown) => {
+    throw new Error(failure, { cause });
+  });
+}
+
+/** Rejects with a message for the rider. */
+export function navigateTo(stop: Destination, app: ChosenMapApp): Promise<void> {
+  return open(directionsUrl(stop, app), "No map app could open this stop. Choose another one.");
+}
+
+export function dial(phone: string): Promise<void> {
+  return open(`tel:${phone.replace(/[^\d+]/g, "")}`, "The dialer could not be opened.");
+}
+
+export const openSettings = (): Promise<void> => Linking.openSettings();

@@ -1,0 +1,118 @@
+import { create } from "zustand";
+import type { Session, User } from "@/domain/account";
+import { reportError } from "@/lib/report";
+import { serverUrl } from "@/lib/serverUrl";
+import { type Api, ApiError, createApi } from "@/services/api";
+import { currentEngine } from "@/services/engineHost";
+import { forgetSession, loadSession, saveSession, saveUser } from "@/services/savedSession";
+
+interface SessionState {
+  status: "loading" | "signedOut" | "signedIn" | "suspended";
+  user: User | null;
+  /** Null for a signed-in user while the secure store cannot be read. */
+  token: string | null;
+  /** The server ended the last session, which Sign-in can explain. */
+  expired: boolean;
+  /** Reads the saved session, with no network. */
+  restore(): Promise<void>;
+  /** Rejects with an ApiError, except that a suspended account only sets `status`. */
+  signIn(mobile: string, password: string): Promise<void>;
+  register(mobile: string, password: string): Promise<void>;
+  /** Rejects while actions wait. Also leaves the suspended message. */
+  signOut(): Promise<void>;
+  /** Never rejects: with no network the saved user stands. */
+  reloadUser(): Promise<void>;
+  /** Takes the server's newer record of the signed-in user. */
+  updateUser(user: User): void;
+  /** The server refused this token. The user's outbox stays for their next sign-in. */
+  expire(token: string | null): void;
+}
+
+const NOBODY = { user: null, token: null, expired: false };
+
+const isSuspension = (error: unknown): boolean =>
+  error instanceof ApiError && error.code === "suspended";
+
+function reportUnlessOffline(error: unknown): void {
+  if (!(error instanceof ApiError && [0, 401].includes(error.status))) reportError(error);
+}
+
+export const useSessionStore = create<SessionState>((set, get) => {
+  async function enter(path: string, mobile: string, password: string): Promise<void> {
+    try {
+      const api = createApi({ baseUrl: serverUrl() });
+      const session = await api.post<Session>(path, { mobile, password }, { expect: "token" });
+      // A phone too full to save the session can still send what is waiting on it.
+      await saveSession(session).catch(reportError);
+      set({ status: "signedIn", user: session.user, token: session.token, expired: false });
+    } catch (error) {
+      if (!isSuspension(error)) throw error;
+      set({ ...NOBODY, status: "suspended" });
+    }
+  }
+
+  async function leave(next: Pick<SessionState, "status" | "expired">): Promise<void> {
+    const { user, token } = get();
+    set({ ...NOBODY, ...next });
+    // A token that could not be read was never refused, so it stays for the next launch.
+    if (user && (token || !next.expired)) await forgetSession({ user, token: token ?? "" });
+  }
+
+  return {
+    ...NOBODY,
+    status: "loading",
+
+    async restore() {
+      const before = get();
+      const saved = await loadSession().catch(reportError);
+      if (get() !== before) return;
+      set(saved ? { status: "signedIn", ...saved } : { ...NOBODY, status: "signedOut" });
+    },
+
+    signIn: (mobile, password) => enter("/auth/login", mobile, password),
+    register: (mobile, password) => enter("/auth/register", mobile, password),
+
+    async signOut() {
+      if (currentEngine()?.getState().waiting.length) {
+        throw new Error("Some actions have not been sent yet. Sign out once they have.");
+      }
+      const api = get().token ? currentApi() : null;
+      await leave({ status: "signedOut", expired: false });
+      api?.post("/auth/logout").catch(reportUnlessOffline);
+    },
+
+    async reloadUser() {
+      if (get().status === "signedIn" && !get().token) await get().restore();
+      const { status, token } = get();
+      if (status !== "signedIn") return;
+      try {
+        const { user } = await currentApi().get<{ user: User }>("/me", { expect: "user" });
+        if (get().token === token) get().updateUser(user);
+      } catch (error) {
+        // With no readable token, the server's 401 shows that signing in again is now possible.
+        if (error instanceof ApiError && error.status === 401) get().expire(token);
+        else if (isSuspension(error) && get().token === token) {
+          await leave({ status: "suspended", expired: false }).catch(reportError);
+        } else reportUnlessOffline(error);
+      }
+    },
+
+    updateUser(user) {
+      const known = get().user;
+      if (known?.id !== user.id || JSON.stringify(known) === JSON.stringify(user)) return;
+      set({ user });
+      saveUser(user);
+    },
+
+    expire(token) {
+      if (get().status !== "signedIn" || get().token !== token) return;
+      leave({ status: "signedOut", expired: true }).catch(reportError);
+    },
+  };
+});
+
+/** The API as the signed-in user, for reads. Writes go through the outbox. */
+export function currentApi(): Api {
+  const { token, expire } = useSessionStore.getState();
+  return createApi({ baseUrl: serverUrl(), token, onUnauthorized: () => expire(token) });
+}

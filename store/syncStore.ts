@@ -1,0 +1,94 @@
+import { create } from "zustand";
+import type { User } from "@/domain/account";
+import type { FeedEntry } from "@/domain/feed";
+import { claimOutbox, holdsOutbox, isInForeground } from "@/lib/presence";
+import { reportError } from "@/lib/report";
+import { isJsonObject } from "@/services/api";
+import { closeEngine, currentEngine, openEngine } from "@/services/engineHost";
+import { IDLE_SYNC_STATE } from "@/services/sync/engine";
+import { createListeners } from "@/services/sync/listeners";
+import type { ActionDraft, Answered, SyncEngine, SyncState } from "@/services/sync/types";
+import { useSessionStore } from "./sessionStore";
+
+interface SyncStoreState extends SyncState {
+  /** Throws, storing nothing, if the phone cannot save it. */
+  submit(draft: ActionDraft): string;
+  refresh(): Promise<void>;
+  dismissRefusal(id: string): void;
+  retryRefusal(id: string): void;
+  discardProof(id: string): void;
+}
+
+const answers = createListeners<Answered>(reportError);
+const feed = createListeners<readonly FeedEntry[]>(reportError);
+
+/** The engine's listeners of the same names. These outlive sign-ins. */
+export const onAnswered = answers.add;
+export const onFeed = feed.add;
+
+export const useSyncStore = create<SyncStoreState>(() => ({
+  ...IDLE_SYNC_STATE,
+  submit: (draft) => activeEngine().submit(draft),
+  async refresh() {
+    const { token, reloadUser } = useSessionStore.getState();
+    if (!token) await reloadUser();
+    if (useSessionStore.getState().token) await activeEngine().refresh();
+  },
+  dismissRefusal: (id) => activeEngine().dismissRefusal(id),
+  retryRefusal: (id) => activeEngine().retryRefusal(id),
+  discardProof: (id) => activeEngine().discardProof(id),
+}));
+
+function reopen(user: User): SyncEngine {
+  const { token, expire } = useSessionStore.getState();
+  const engine = openEngine({ user, token }, () => expire(token));
+  const show = (state: SyncState): void => {
+    if (currentEngine() !== engine) return;
+    useSyncStore.setState(token ? state : { ...state, link: "offline" });
+  };
+  engine.subscribe(show);
+  engine.onAnswered(answers.tell);
+  engine.onFeed(feed.tell);
+  show(engine.getState());
+  return engine;
+}
+
+/** The engine, sending. If another browser tab has written the outbox, it is read again first. */
+export function activeEngine(): SyncEngine {
+  const { user, token } = useSessionStore.getState();
+  if (!user) throw new Error("Sign in again to save this.");
+  let engine = holdsOutbox(user.id) ? currentEngine() : null;
+  if (!engine) {
+    claimOutbox(user.id);
+    engine = reopen(user);
+  }
+  if (token) engine.start();
+  return engine;
+}
+
+/** Stops sending while another browser tab holds the outbox. */
+export function restIfUnclaimed(): void {
+  const { user } = useSessionStore.getState();
+  if (!user || holdsOutbox(user.id)) return;
+  closeEngine();
+  useSyncStore.setState(({ board }) => ({
+    link: "connecting",
+    board: { ...board, status: "catching-up" },
+  }));
+}
+
+useSessionStore.subscribe(({ user, token }, before) => {
+  const same = user?.id === before.user?.id && user?.role === before.user?.role;
+  if (same && token === before.token) return;
+  closeEngine();
+  if (!user) useSyncStore.setState(IDLE_SYNC_STATE);
+  else if (isInForeground()) activeEngine();
+  // Started for a location alone, the app opens no socket.
+  else reopen(user);
+});
+
+onAnswered(({ answer }) => {
+  if (isJsonObject(answer) && isJsonObject(answer.user)) {
+    useSessionStore.getState().updateUser(answer.user as unknown as User);
+  }
+});
