@@ -1,0 +1,69 @@
+import type { ServerOptions as TlsOptions } from "node:https";
+import compress from "@fastify/compress";
+import { sql } from "drizzle-orm";
+import Fastify, { type FastifyInstance } from "fastify";
+import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { authRoutes } from "@/server/auth/routes";
+import type { Context } from "@/server/context";
+import type { Intake } from "@/server/events/intake";
+import { eventRoutes } from "@/server/events/routes";
+import { feedRoutes } from "@/server/feed/routes";
+import { fileRoutes } from "@/server/files/routes";
+import { guardRoutes, type App } from "@/server/http/access";
+import { errorAnswerer } from "@/server/http/errors";
+import { serveWebApp } from "@/server/http/web";
+import { proofRoutes } from "@/server/proof/routes";
+import type { Rates } from "@/server/rates";
+import { runRoutes } from "@/server/runs/routes";
+
+export interface AppOptions {
+  operatorKey: string;
+  webDir: string;
+  rates: Rates;
+  tls?: Pick<TlsOptions, "key" | "cert">;
+  /** Whose X-Forwarded-For to believe, as Fastify's `trustProxy` takes it. */
+  trustProxy?: boolean | string;
+}
+
+export async function buildApp(
+  context: Context,
+  intake: Intake,
+  options: AppOptions,
+): Promise<App> {
+  const answerError = errorAnswerer(context.report);
+  const base: FastifyInstance = Fastify({
+    ...(options.tls && { https: options.tls }),
+    trustProxy: options.trustProxy ?? false,
+    frameworkErrors: answerError,
+    // Long enough for 5 MB on a very poor link.
+    requestTimeout: 20 * 60_000,
+    // Its own refusal is not in the API's form; the intake answers `retry` while closing.
+    return503OnClosing: false,
+  });
+  const app = base.withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(answerError);
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.headers({
+      "cache-control": "no-store",
+      "x-content-type-options": "nosniff",
+      "x-frame-options": "DENY",
+    });
+    done();
+  });
+  guardRoutes(app, context, options.operatorKey, options.rates.requests);
+  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+
+  app.get("/health", { config: { access: "anyone" } }, async () => {
+    await context.database.db.execute(sql`select 1`);
+    return { ok: true };
+  });
+  authRoutes(app, context, options.rates);
+  eventRoutes(app, intake);
+  feedRoutes(app, context);
+  runRoutes(app, context);
+  fileRoutes(app, context);
+  await proofRoutes(app, context);
+  await serveWebApp(app, options.webDir);
+  return app;
+}

@@ -1,0 +1,73 @@
+import { hash, randomBytes } from "node:crypto";
+import { and, eq, gt, lte, type SQL } from "drizzle-orm";
+import type { User } from "@/domain/account";
+import type { Context } from "@/server/context";
+import type { Db } from "@/server/db/database";
+import { branches, sessions, users } from "@/server/db/schema";
+import { isAnyOf } from "@/server/db/sets";
+import { USER_FIELDS } from "./users";
+
+const DAY_MS = 86_400_000;
+/** A session ends after this long unused. */
+export const SESSION_MS = 30 * DAY_MS;
+
+const at = (ms: number): string => new Date(ms).toISOString();
+
+export function hashToken(token: string): string {
+  return hash("sha256", token);
+}
+
+export async function startSession(db: Db, userId: string, now: number): Promise<string> {
+  const token = randomBytes(32).toString("base64url");
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), lte(sessions.expiresAt, at(now))));
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, expiresAt: at(now + SESSION_MS) });
+  return token;
+}
+
+function isLive(now: number): SQL | undefined {
+  return and(gt(sessions.expiresAt, at(now)), eq(users.status, "active"));
+}
+
+export async function findSession(
+  { database: { db }, now }: Context,
+  tokenHash: string,
+): Promise<User | null> {
+  const mine = eq(sessions.tokenHash, tokenHash);
+  const [found] = await db
+    .select({ user: USER_FIELDS, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(branches, eq(branches.id, users.branchId))
+    .where(and(mine, isLive(now())));
+  if (!found) return null;
+  if (Date.parse(found.expiresAt) < now() + SESSION_MS - DAY_MS) {
+    await db
+      .update(sessions)
+      .set({ expiresAt: at(now() + SESSION_MS) })
+      .where(mine);
+  }
+  return found.user as User;
+}
+
+/** Of these token hashes, the ones whose sessions still stand. */
+export async function liveSessions(
+  { database: { db }, now }: Context,
+  tokenHashes: string[],
+): Promise<Set<string>> {
+  const rows = await db
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(isAnyOf(sessions.tokenHash, tokenHashes, "text"), isLive(now())));
+  return new Set(rows.map((row) => row.tokenHash));
+}
+
+/** Ends the sessions that match, and their sockets on every server process. */
+export async function endSessions({ database, signals }: Context, which: SQL): Promise<void> {
+  await database.db.delete(sessions).where(which);
+  signals.raise("sessions");
+}

@@ -1,0 +1,89 @@
+import {
+  bigint,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { REJECTION_CODES } from "@/domain/events";
+import type { FeedFact } from "@/domain/feed";
+import { FAIL_REASONS, SHIPMENT_STATUSES } from "@/domain/run";
+import { instant } from "./columns";
+
+// These tables are append-only and written on every event, so they carry no foreign keys.
+
+/** The first answer to each event: `seq` if it was applied, else `code`. */
+export const verdicts = pgTable(
+  "verdicts",
+  {
+    userId: uuid().notNull(),
+    clientId: uuid().notNull(),
+    contentHash: text().notNull(),
+    seq: bigint({ mode: "number" }),
+    code: text({ enum: REJECTION_CODES }),
+    message: text(),
+    /** A rejected event as it arrived. Text, because jsonb refuses some valid JSON. */
+    payload: text(),
+    /** For deliveries and failures, whose proof follows. `runId` only when applied. */
+    outcome: text({ enum: ["delivered", "failed"] }),
+    shipmentId: uuid(),
+    runId: uuid(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.clientId] })],
+);
+
+export const statusEvents = pgTable("status_events", {
+  id: bigint({ mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
+  shipmentId: uuid().notNull(),
+  runId: uuid().notNull(),
+  riderId: uuid().notNull(),
+  from: text({ enum: SHIPMENT_STATUSES }).notNull(),
+  to: text({ enum: SHIPMENT_STATUSES }).notNull(),
+  at: instant().notNull(),
+  lat: doublePrecision(),
+  lng: doublePrecision(),
+  clientId: uuid().notNull(),
+});
+
+export const failedAttempts = pgTable(
+  "failed_attempts",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    shipmentId: uuid().notNull(),
+    runId: uuid().notNull(),
+    riderId: uuid().notNull(),
+    eventClientId: uuid().notNull(),
+    attempt: integer().notNull(),
+    reason: text({ enum: FAIL_REASONS }).notNull(),
+    note: text().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.shipmentId)],
+);
+
+/** Each branch's last `seq`. Its row lock, held to commit, makes feed order commit order. */
+export const feedHeads = pgTable("feed_heads", {
+  branchId: uuid().primaryKey(),
+  seq: bigint({ mode: "number" }).notNull(),
+});
+
+export const feed = pgTable(
+  "feed",
+  {
+    branchId: uuid().notNull(),
+    seq: bigint({ mode: "number" }).notNull(),
+    id: uuid().notNull(),
+    riderId: uuid().notNull(),
+    receivedAt: instant().notNull(),
+    fact: json().$type<FeedFact>().notNull(),
+    /** The socket whose event this was, which needs no prompt to refetch. */
+    origin: text(),
+    /** A second rider whose stops this changes. */
+    otherRiderId: uuid(),
+  },
+  (table) => [primaryKey({ columns: [table.branchId, table.seq] })],
+);

@@ -1,0 +1,6 @@
+export * from "./accounts";
+export * from "./events";
+export * from "./proof";
+export * from "./runs";
+export * from "./staff";
+export * from "./tower";

@@ -1,0 +1,52 @@
+import { sql } from "drizzle-orm";
+import { pgSchema } from "drizzle-orm/pg-core";
+
+/** What the control tower reads. These columns are public: add to them, never change one. */
+export const tower = pgSchema("tower");
+
+export const towerFeed = tower.view("feed", {}).as(sql`
+  select branch_id, seq, id, fact->>'kind' as kind, rider_id, received_at,
+    (fact->>'runId')::uuid as run_id, (fact->>'shipmentId')::uuid as shipment_id,
+    fact->>'awb' as awb, fact->>'from' as "from", fact->>'to' as "to",
+    (fact->>'at')::timestamptz as at, (fact->>'clientId')::uuid as client_id,
+    fact::jsonb as detail
+  from public.feed`);
+
+export const towerShipments = tower.view("shipments", {}).as(sql`
+  select s.id, s.awb, r.branch_id, s.run_id, r.rider_id, r.date, st.status, st.attempt,
+    st.fail_reason, s.customer_name, s.customer_phone, s.address, s.pincode, s.lat, s.lng,
+    s.weight_kg, s.pieces, s.priority, s.instructions, s.cod_amount, st.updated_at
+  from public.shipments s
+  join public.runs r on r.id = s.run_id
+  join public.stops st on st.run_id = s.run_id and st.shipment_id = s.id`);
+
+export const towerProofs = tower.view("proofs", {}).as(sql`
+  select p.id, p.shipment_id, s.awb, r.branch_id, p.run_id, p.rider_id, p.event_client_id,
+    p.receiver_name, p.relation, p.note, p.lat, p.lng, p.lat is null as location_missing,
+    p.captured_at, p.received_at, p.cod_collected, p.needs_review, c.state as review, p.photo_count,
+    (select ref from public.pod_files where pod_id = p.id and slot = 'signature') as signature_ref,
+    array(select ref from public.pod_files where pod_id = p.id and slot <> 'signature' order by slot)
+      as photo_refs
+  from public.pods p
+  join public.shipments s on s.id = p.shipment_id
+  join public.runs r on r.id = p.run_id
+  left join public.claims c on c.rider_id = p.rider_id and c.event_client_id = p.event_client_id`);
+
+export const towerRuns = tower.view("runs", {}).as(sql`
+  select r.id, r.branch_id, r.rider_id, u.name as rider_name, r.date, r.status, r.started_at,
+    r.start_lat, r.start_lng, r.closed_at, r.debriefed, coalesce(t.km, 0) as distance_km,
+    (select coalesce(sum(cash), 0) from public.stops where run_id = r.id) as cash_expected
+  from public.runs r
+  join public.users u on u.id = r.rider_id
+  left join public.tracks t on t.run_id = r.id`);
+
+export const towerHandovers = tower.view("handovers", {}).as(sql`
+  select h.id, h.run_id, r.branch_id, r.rider_id, r.date, h.staff_id, h.expected, h.counted,
+    h.variance, h.under_review::jsonb as under_review, h.flagged, h.late_proof_at, h.note, h.at
+  from public.handovers h
+  join public.runs r on r.id = h.run_id`);
+
+export const towerRiderPositions = tower.view("rider_positions", {}).as(sql`
+  select p.rider_id, u.branch_id, u.name as rider_name, p.lat, p.lng, p.at, u.heard_at
+  from public.positions p
+  join public.users u on u.id = p.rider_id`);

@@ -1,0 +1,90 @@
+import { sql } from "drizzle-orm";
+import type { RejectionCode } from "@/domain/events";
+import type { Db } from "@/server/db/database";
+import { runs } from "@/server/db/schema";
+import { asTable, isAnyOf, selectRows } from "@/server/db/sets";
+import { currentStopsQuery, stopsOfRuns, type LedgerStop } from "@/server/ledger/stops";
+import type { RunRow } from "@/server/runs/runs";
+import type { Arrival } from "./read";
+
+export interface Submission {
+  riderId: string;
+  /** The socket it came by, if any. */
+  origin: string | null;
+  arrival: Arrival;
+}
+
+export interface PastVerdict {
+  contentHash: string;
+  /** The entry of an applied event. */
+  entry: { readonly seq: number } | null;
+  code: RejectionCode | null;
+  message: string | null;
+}
+
+export type RunState = Pick<RunRow, "riderId" | "branchId" | "status" | "startedAt">;
+
+/** All that a batch is judged against. Judging updates it, so each event sees the ones before. */
+export interface Facts {
+  /** By rider id + `clientId`. */
+  verdicts: Map<string, PastVerdict>;
+  /** By shipment id: its stop on the run that holds it. */
+  stops: Map<string, LedgerStop>;
+  runs: Map<string, RunState>;
+}
+
+type VerdictRow = Omit<PastVerdict, "entry"> & { key: string; seq: number | null };
+
+/** One query for a batch of status events; run events, which are rare, add up to two. */
+export async function loadFacts(tx: Db, batch: readonly Submission[]): Promise<Facts> {
+  const keys = new Map<string, { u: string; c: string }>();
+  const shipmentIds = new Set<string>();
+  const runIds = new Set<string>();
+  const closing = new Set<string>();
+  for (const {
+    riderId,
+    arrival: { clientId, after, event },
+  } of batch) {
+    keys.set(riderId + clientId, { u: riderId, c: clientId });
+    if (after) keys.set(riderId + after, { u: riderId, c: after });
+    if (event?.type === "status") shipmentIds.add(event.shipmentId);
+    if (event?.type === "run") runIds.add(event.runId);
+    if (event?.type === "run" && event.action === "close") closing.add(event.runId);
+  }
+
+  const [found] = await selectRows<{ verdicts: VerdictRow[] | null; stops: LedgerStop[] | null }>(
+    tx,
+    sql`select
+      (select json_agg(v) from ${asTable([...keys.values()], "u uuid, c uuid")}, lateral (
+        select concat(user_id, client_id) as key, content_hash as "contentHash", seq, code, message
+        from verdicts where user_id = x.u and client_id = x.c limit 1) v) as verdicts,
+      (select json_agg(held) from (${currentStopsQuery([...shipmentIds])}) held) as stops`,
+  );
+  const stops = [
+    ...(found?.stops ?? []),
+    ...(closing.size > 0 ? await stopsOfRuns(tx, [...closing]) : []),
+  ];
+  const facts: Facts = { verdicts: new Map(), stops: new Map(), runs: new Map() };
+  for (const { key, seq, ...verdict } of found?.verdicts ?? []) {
+    facts.verdicts.set(key, { ...verdict, entry: seq === null ? null : { seq } });
+  }
+  for (const stop of stops) {
+    if (!stop.current) continue;
+    facts.stops.set(stop.shipmentId, stop);
+    facts.runs.set(stop.runId, {
+      riderId: stop.riderId,
+      branchId: stop.branchId,
+      status: stop.runStatus,
+      startedAt: null,
+    });
+  }
+  if (runIds.size > 0) {
+    const { id, riderId, branchId, status, startedAt } = runs;
+    const rows = await tx
+      .select({ id, riderId, branchId, status, startedAt })
+      .from(runs)
+      .where(isAnyOf(id, [...runIds]));
+    for (const run of rows) facts.runs.set(run.id, run);
+  }
+  return facts;
+}

@@ -1,0 +1,88 @@
+import { eq, sql } from "drizzle-orm";
+import { EMPTY_TRACK, extendTrack, type Ping, type PingAck } from "@/domain/track";
+import type { Context } from "@/server/context";
+import type { Db } from "@/server/db/database";
+import { locationPings, positions, runs, tracks } from "@/server/db/schema";
+import { insertAll, isAnyOf, selectRows, together } from "@/server/db/sets";
+import { lockRiders } from "@/server/ledger/locks";
+import { groupBy } from "@/server/util/groupBy";
+
+export type RiderPing = Ping & { riderId: string };
+type TrackRow = typeof tracks.$inferSelect;
+
+const byTime = (a: Ping, b: Ping): number => Date.parse(a.at) - Date.parse(b.at);
+
+/** Extends the track, unless a ping belongs earlier in it: then the run's pings are all read again. */
+async function trackWith(
+  tx: Db,
+  runId: string,
+  track: TrackRow | null,
+  added: RiderPing[],
+): Promise<TrackRow> {
+  const late = track !== null && added.some((ping) => ping.at <= track.lastPingAt);
+  const pings = late
+    ? await tx
+        .select()
+        .from(locationPings)
+        .where(eq(locationPings.runId, runId))
+        .orderBy(locationPings.at)
+    : added;
+  const fixes = pings.map(({ lat, lng, accuracy, at }) => ({ lat, lng, accuracy, at }));
+  const { km, anchor } = extendTrack(late ? EMPTY_TRACK : (track ?? EMPTY_TRACK), fixes);
+  return { runId, km, anchor, lastPingAt: fixes.at(-1)?.at ?? "" };
+}
+
+/** Stores the pings that are new, and returns those in time order. */
+async function insertNew(tx: Db, pings: RiderPing[]): Promise<RiderPing[]> {
+  const keyOf = (riderId: string, ms: number): string => `${riderId} ${ms}`;
+  const inserted = await selectRows<{ riderId: string; ms: number }>(
+    tx,
+    sql`${insertAll(locationPings, pings)} on conflict do nothing
+      returning rider_id as "riderId", (extract(epoch from at) * 1000)::float8 as ms`,
+  );
+  const fresh = new Set(inserted.map(({ riderId, ms }) => keyOf(riderId, ms)));
+  return pings
+    .filter((ping) => fresh.delete(keyOf(ping.riderId, Date.parse(ping.at))))
+    .sort(byTime);
+}
+
+export function commitPings(context: Context, batch: RiderPing[]): Promise<PingAck[]> {
+  const now = new Date(context.now()).toISOString();
+  return context.database.transaction(async (tx) => {
+    await lockRiders(tx, [...new Set(batch.map((ping) => ping.riderId))], now);
+    const rows = await tx
+      .select({ id: runs.id, riderId: runs.riderId, track: tracks })
+      .from(runs)
+      .leftJoin(tracks, eq(tracks.runId, runs.id))
+      .where(isAnyOf(runs.id, [...new Set(batch.map((ping) => ping.runId))]));
+    const known = new Map(rows.map((run) => [run.id, run]));
+    const isOwn = (ping: RiderPing): boolean => known.get(ping.runId)?.riderId === ping.riderId;
+    const own = batch.filter(isOwn);
+    const added = own.length > 0 ? await insertNew(tx, own) : [];
+
+    if (added.length > 0) {
+      const changed: TrackRow[] = [];
+      for (const [runId, pings] of groupBy(added, (ping) => ping.runId)) {
+        changed.push(await trackWith(tx, runId, known.get(runId)?.track ?? null, pings));
+      }
+      // A ping from a fast clock counts as now, or it would hide every later one.
+      const latest = new Map(
+        added.map(({ riderId, lat, lng, at }) => [
+          riderId,
+          { riderId, lat, lng, at: at < now ? at : now },
+        ]),
+      );
+      await tx.execute(
+        together([
+          insertAll(tracks, changed, ["runId"]),
+          sql`${insertAll(positions, [...latest.values()], ["riderId"])} where positions.at <= excluded.at`,
+        ]),
+      );
+    }
+    return batch.map((ping) =>
+      isOwn(ping)
+        ? { result: "applied" }
+        : { result: "rejected", message: "runId: You have no such run" },
+    );
+  });
+}

@@ -1,0 +1,29 @@
+import { z } from "zod";
+import { LIMITS } from "@/domain/limits";
+import { memberOf, type App } from "@/server/http/access";
+import * as field from "@/server/http/fields";
+import type { Intake } from "./intake";
+
+// Items are checked one by one in the intake, so a bad one settles only itself.
+const events = z.object({ events: field.list(z.unknown(), LIMITS.eventsPerRequest) });
+const pings = z.object({ pings: field.list(z.unknown(), LIMITS.pingsPerRequest) });
+
+export function eventRoutes(app: App, intake: Intake): void {
+  const config = { access: ["rider"] } as const;
+
+  app.post(
+    "/events",
+    { config, bodyLimit: 4 * 1024 * 1024, schema: { body: events } },
+    async (request) => {
+      const { id } = memberOf(request);
+      return {
+        acks: await Promise.all(request.body.events.map((event) => intake.event(id, event))),
+      };
+    },
+  );
+
+  app.post("/pings", { config, schema: { body: pings } }, async (request) => {
+    const { id } = memberOf(request);
+    return { acks: await Promise.all(request.body.pings.map((ping) => intake.ping(id, ping))) };
+  });
+}

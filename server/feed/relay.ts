@@ -1,0 +1,176 @@
+import type { BoardRow } from "@/domain/board";
+import type { JoinAck, JoinRequest, RiderUpdate } from "@/domain/feed";
+import { indiaDate } from "@/domain/indiaTime";
+import type { Context } from "@/server/context";
+import { groupBy } from "@/server/util/groupBy";
+import { startLoop, type Loop } from "@/server/util/loop";
+import { boardRows, branchBoard, readRoster, rowVersion, type RosterRow } from "./board";
+import { continuesFrom, entryId, readHeads, readPages } from "./entries";
+
+/** A staff connection. */
+export interface Reader {
+  branchId: string;
+  /** False while the last update has not left this process. */
+  isReady(): boolean;
+  send(update: RiderUpdate): void;
+  /** Makes the client reconnect and join again. */
+  drop(): void;
+}
+
+interface Place {
+  reader: Reader;
+  after: number;
+  afterId: string | null;
+  /** The version of each board row that the reader has. */
+  seen: Map<string, string>;
+}
+
+const PAGE = 1000;
+const PAGES_AT_ONCE = 16;
+const POLL_MS = 1000;
+
+/**
+ * Sends each reader the feed from the table, a page at a time and only when it has taken the last
+ * one. Nothing queues for a slow reader: it just falls behind, and costs at most one page of memory.
+ */
+export class FeedRelay {
+  private readonly places = new Map<Reader, Place>();
+  private readonly loop: Loop;
+  private rosterDue = 0;
+
+  constructor(private readonly context: Context) {
+    this.loop = startLoop({
+      pollMs: POLL_MS,
+      // Under load, resting makes pages fuller and leaves the database to the riders' commits.
+      restMs: (tookMs) => Math.min(tookMs * 2, 200),
+      round: () => this.round(),
+      onError: (error) => context.report("The feed could not be read", error),
+    });
+    context.signals.on("feed", this.loop.wake);
+  }
+
+  /** Calls `answer` before any update is sent. */
+  async join(
+    reader: Reader,
+    { after, afterId }: JoinRequest,
+    answer: (ack: JoinAck) => void,
+  ): Promise<void> {
+    const {
+      database: { db },
+      now,
+    } = this.context;
+    const { branchId } = reader;
+    this.places.delete(reader);
+    const seq = (await readHeads(db, [branchId])).get(branchId) ?? 0;
+    const cursorId = after ? await entryId(db, branchId, after) : null;
+    const serverTime = new Date(now()).toISOString();
+    if (after != null && continuesFrom({ cursorId }, after, afterId)) {
+      answer({ result: "resumed", seq, serverTime });
+      // With no rows seen, the next round sends the whole board.
+      this.places.set(reader, { reader, after, afterId: cursorId, seen: new Map() });
+      this.rosterDue = 0;
+    } else {
+      // Read after `seq`, so the rows already show every entry up to it.
+      const riders = await branchBoard(db, branchId, now());
+      const id = await entryId(db, branchId, seq);
+      answer({ result: "reset", seq, id, riders, serverTime });
+      const today = indiaDate(serverTime);
+      this.places.set(reader, {
+        reader,
+        after: seq,
+        afterId: id,
+        seen: new Map(riders.map((row) => [row.riderId, rowVersion(row, today)])),
+      });
+    }
+    this.loop.wake();
+  }
+
+  leave(reader: Reader): void {
+    this.places.delete(reader);
+  }
+
+  /** A reader that was not ready is now. */
+  resume(): void {
+    this.loop.wake();
+  }
+
+  stop(): Promise<void> {
+    return this.loop.stop();
+  }
+
+  private async round(): Promise<void> {
+    const { db } = this.context.database;
+    const ready = [...this.places.values()].filter((place) => place.reader.isReady());
+    if (ready.length === 0) return;
+    const branchIds = [...new Set(ready.map((place) => place.reader.branchId))];
+    const heads = await readHeads(db, branchIds);
+    let roster: RosterRow[] = [];
+    if (performance.now() >= this.rosterDue) {
+      this.rosterDue = performance.now() + POLL_MS;
+      roster = await readRoster(db, branchIds);
+    }
+    const rosters = groupBy(roster, (row) => row.branchId);
+    const due = ready.filter(
+      ({ reader, after }) =>
+        after !== (heads.get(reader.branchId) ?? 0) || rosters.has(reader.branchId),
+    );
+    // Readers at the same place share a page.
+    const groups = [...groupBy(due, (place) => `${place.reader.branchId} ${place.after}`).values()];
+    for (let from = 0; from < groups.length; from += PAGES_AT_ONCE) {
+      await this.serve(groups.slice(from, from + PAGES_AT_ONCE), heads, rosters);
+    }
+  }
+
+  private async serve(
+    groups: Place[][],
+    heads: Map<string, number>,
+    rosters: Map<string, RosterRow[]>,
+  ): Promise<void> {
+    const {
+      database: { db },
+      now,
+    } = this.context;
+    const cursors = groups.flatMap((group) =>
+      group.slice(0, 1).map(({ reader, after }) => ({ branchId: reader.branchId, after })),
+    );
+    const pages = await readPages(db, cursors, PAGE);
+    const today = indiaDate(now());
+    const plans = pages.flatMap((page, index) =>
+      (groups[index] ?? []).map((place) => {
+        const changed = (rosters.get(place.reader.branchId) ?? []).filter(
+          (row) => place.seen.get(row.riderId) !== rowVersion(row, today),
+        );
+        return {
+          place,
+          page,
+          riderIds: new Set([...page.riderIds, ...changed.map((row) => row.riderId)]),
+        };
+      }),
+    );
+    const wanted = [...new Set(plans.flatMap((plan) => [...plan.riderIds]))];
+    const rows = new Map(
+      (wanted.length > 0 ? await boardRows(db, wanted, now()) : []).map((row) => [
+        row.riderId,
+        row,
+      ]),
+    );
+    const serverTime = new Date(now()).toISOString();
+
+    for (const { place, page, riderIds } of plans) {
+      const { reader } = place;
+      if (this.places.get(reader) !== place) continue;
+      if (!continuesFrom(page, place.after, place.afterId)) {
+        reader.drop();
+        continue;
+      }
+      if (riderIds.size === 0) continue;
+      const riders = [...riderIds].flatMap((id): BoardRow | [] => rows.get(id) ?? []);
+      for (const row of riders) place.seen.set(row.riderId, rowVersion(row, today));
+      const last = page.entries.at(-1);
+      if (last) Object.assign(place, { after: last.seq, afterId: last.id });
+      const head = Math.max(place.after, heads.get(reader.branchId) ?? 0);
+      reader.send({ entries: page.entries, riders, head, serverTime });
+      if (place.after < head) this.loop.wake();
+    }
+  }
+}

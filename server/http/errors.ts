@@ -1,0 +1,69 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { isOutage } from "@/server/db/errors";
+import type { Report } from "@/server/log";
+
+/** An answer for the caller. Thrown inside a transaction, it also undoes the transaction. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly extra: object = {},
+  ) {
+    super(message);
+  }
+}
+
+/** Also for things of another rider or branch, whose existence is not the caller's business. */
+export function notFound(what: string): HttpError {
+  return new HttpError(404, "not_found", `${what} was not found.`);
+}
+
+export function tooMany(message: string): HttpError {
+  return new HttpError(429, "rate_limited", message);
+}
+
+function sizeText(bytes: number): string {
+  return bytes >= 1024 * 1024 ? `${bytes / 1024 / 1024} MB` : `${bytes / 1024} KB`;
+}
+
+function callerFault(error: FastifyError, request: FastifyRequest): HttpError | null {
+  if (error instanceof HttpError) return error;
+  if (error.validation) {
+    const problems = error.validation.slice(0, 10).map(({ instancePath, message }) => {
+      const field = instancePath.slice(1).replaceAll("/", ".") || error.validationContext;
+      return `${field}: ${message}`;
+    });
+    return new HttpError(400, "invalid", problems.join("; "));
+  }
+  const status = error.statusCode ?? 500;
+  if (status === 413) {
+    return new HttpError(
+      413,
+      "too_large",
+      `That is larger than the limit of ${sizeText(request.routeOptions.bodyLimit)}.`,
+    );
+  }
+  return status >= 400 && status < 500 ? new HttpError(status, "invalid", error.message) : null;
+}
+
+export function errorAnswerer(
+  report: Report,
+): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
+  return (error, request, reply) => {
+    let answer = callerFault(error, request);
+    if (!answer) {
+      report(`${request.method} ${request.routeOptions.url} failed`, error);
+      answer = isOutage(error)
+        ? new HttpError(
+            503,
+            "unavailable",
+            "The server cannot store or read anything right now. Try again soon.",
+          )
+        : new HttpError(500, "internal", "Something went wrong on the server. Try again.");
+    }
+    void reply
+      .code(answer.status)
+      .send({ code: answer.code, message: answer.message, ...answer.extra });
+  };
+}

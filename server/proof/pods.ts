@@ -1,0 +1,142 @@
+import { and, eq, isNull, type SQL } from "drizzle-orm";
+import type { Rejection } from "@/domain/events";
+import { formatRupees, toPaise } from "@/domain/money";
+import type { Pod, PodRequest } from "@/domain/proof";
+import type { Db } from "@/server/db/database";
+import { claims, handovers, podFiles, pods, runs, verdicts } from "@/server/db/schema";
+import { isAnyOf } from "@/server/db/sets";
+import { HttpError, notFound } from "@/server/http/errors";
+import type { Ledger } from "@/server/ledger/ledger";
+import { lockRiders } from "@/server/ledger/locks";
+import { currentStops } from "@/server/ledger/stops";
+import { groupBy } from "@/server/util/groupBy";
+
+type StoredVerdict = typeof verdicts.$inferSelect;
+
+export async function findPods(db: Db, which: SQL | undefined): Promise<Pod[]> {
+  const rows = await db.select().from(pods).where(which).orderBy(pods.receivedAt);
+  if (rows.length === 0) return [];
+  const slots = await db
+    .select()
+    .from(podFiles)
+    .where(
+      isAnyOf(
+        podFiles.podId,
+        rows.map((pod) => pod.id),
+      ),
+    )
+    .orderBy(podFiles.slot);
+  const byPod = groupBy(slots, (file) => file.podId);
+  return rows.map((pod) => {
+    const own = byPod.get(pod.id) ?? [];
+    return {
+      ...pod,
+      locationMissing: pod.lat === null || pod.lng === null,
+      signatureRef: own.find((file) => file.slot === "signature")?.ref ?? null,
+      photoRefs: own.filter((file) => file.slot !== "signature").map((file) => file.ref),
+    };
+  });
+}
+
+/** The verdict on the event that a proof or photo belongs to. */
+export async function verdictOf(
+  db: Db,
+  riderId: string,
+  eventClientId: string,
+  outcome: "delivered" | "failed",
+): Promise<StoredVerdict & { shipmentId: string }> {
+  const [verdict] = await db
+    .select()
+    .from(verdicts)
+    .where(and(eq(verdicts.userId, riderId), eq(verdicts.clientId, eventClientId)));
+  if (!verdict)
+    throw new HttpError(
+      503,
+      "event_pending",
+      "Its status event has not arrived yet. Send that first.",
+    );
+  if (verdict.outcome !== outcome || !verdict.shipmentId) {
+    throw new HttpError(
+      400,
+      "invalid",
+      `eventClientId: That event did not mark a shipment ${outcome}.`,
+    );
+  }
+  return { ...verdict, shipmentId: verdict.shipmentId };
+}
+
+/** Flags a run's confirmed handover, if it has one, and leaves its figures as they were. */
+export async function flagHandover(
+  ledger: Ledger,
+  run: { id: string; branchId: string; riderId: string },
+): Promise<void> {
+  const [handover] = await ledger.tx
+    .update(handovers)
+    .set({ flagged: true, lateProofAt: ledger.now })
+    .where(and(eq(handovers.runId, run.id), isNull(handovers.lateProofAt)))
+    .returning();
+  if (!handover) return;
+  const { id: handoverId, runId, expected, counted, variance, flagged } = handover;
+  ledger.announce(run, {
+    kind: "handover",
+    handoverId,
+    runId,
+    expected,
+    counted,
+    variance,
+    flagged,
+  });
+}
+
+export interface StoredPod {
+  pod: Pod;
+  rejection: Rejection | null;
+}
+
+/** Stores a delivery's proof, whatever became of the delivery. */
+export async function storePod(
+  ledger: Ledger,
+  riderId: string,
+  request: PodRequest,
+): Promise<StoredPod> {
+  const { tx, now } = ledger;
+  const { eventClientId, shipmentId } = request;
+  await lockRiders(tx, [riderId]);
+  const verdict = await verdictOf(tx, riderId, eventClientId, "delivered");
+  if (verdict.shipmentId !== shipmentId)
+    throw new HttpError(400, "invalid", "shipmentId: That event delivered another shipment.");
+  const [claim] = verdict.code
+    ? await tx
+        .select()
+        .from(claims)
+        .where(and(eq(claims.riderId, riderId), eq(claims.eventClientId, eventClientId)))
+    : [];
+  const runId = claim?.runId ?? verdict.runId;
+  const [run] = runId ? await tx.select().from(runs).where(eq(runs.id, runId)) : [];
+  const [stop] = await currentStops(tx, [shipmentId]);
+  if (!run || !stop) throw notFound("That shipment");
+  if (!claim && toPaise(request.codCollected) !== toPaise(stop.codAmount)) {
+    throw new HttpError(
+      400,
+      "invalid",
+      `codCollected: The delivery recorded ${formatRupees(stop.codAmount)}.`,
+    );
+  }
+
+  const needsReview = claim?.state === "open";
+  const [row] = await tx
+    .insert(pods)
+    .values({ ...request, riderId, runId: run.id, needsReview, receivedAt: now })
+    .onConflictDoNothing()
+    .returning({ id: pods.id });
+  const [pod] = row ? await findPods(tx, eq(pods.id, row.id)) : [];
+  if (!pod)
+    throw new HttpError(400, "invalid", "eventClientId: That delivery already has its proof.");
+  ledger.announce(
+    // A proof alone changes no stop; one under review warns whoever holds the shipment now.
+    { branchId: run.branchId, riderId, otherRiderId: needsReview ? stop.riderId : null },
+    { kind: "proof", podId: pod.id, shipmentId, awb: stop.awb, runId: run.id, needsReview },
+  );
+  if (needsReview) await flagHandover(ledger, run);
+  return { pod, rejection: claim ? { code: claim.code, message: claim.message } : null };
+}

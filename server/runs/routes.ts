@@ -1,0 +1,30 @@
+import { z } from "zod";
+import { LIMITS } from "@/domain/limits";
+import type { Context } from "@/server/context";
+import { memberOf, type App } from "@/server/http/access";
+import * as field from "@/server/http/fields";
+import { once } from "@/server/http/once";
+import { submitDebrief } from "./debrief";
+import { todaysSnapshot } from "./snapshot";
+
+const debrief = z.object({
+  clientId: field.id,
+  runId: field.id,
+  items: field.list(
+    z.object({ shipmentId: field.id, returnedToBranch: z.boolean() }),
+    LIMITS.stopsPerRun,
+  ),
+  issues: field.optionalText(LIMITS.issues),
+});
+
+export function runRoutes(app: App, context: Context): void {
+  const config = { access: ["rider"] } as const;
+
+  app.get("/runs/today", { config }, (request) => todaysSnapshot(context, memberOf(request)));
+
+  app.post("/debriefs", { config, schema: { body: debrief } }, (request) =>
+    once(context, request, async (ledger) => ({
+      debrief: await submitDebrief(ledger, memberOf(request).id, request.body),
+    })),
+  );
+}

@@ -1,0 +1,57 @@
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import type { Claim } from "@/domain/cash";
+import type { Db } from "@/server/db/database";
+import { claims, runs, shipments } from "@/server/db/schema";
+import { asTable, insertAll } from "@/server/db/sets";
+
+export type RunRow = typeof runs.$inferSelect;
+
+/** The id of the run that a rider's phone shows: their oldest unfinished one, or else today's. */
+export function currentRunId(riderId: SQL | string, today: string): SQL {
+  return sql`coalesce(
+    (select id from runs mine where rider_id = ${riderId} and date < ${today}
+      and started_at is not null and not debriefed order by date limit 1),
+    (select id from runs mine where rider_id = ${riderId} and date = ${today}))`;
+}
+
+/** Each rider's run for `date`, made if there is none. The result is keyed by rider. */
+export async function ensureRuns(
+  tx: Db,
+  riders: readonly { id: string; branchId: string }[],
+  date: string,
+  now: string,
+): Promise<Map<string, RunRow>> {
+  if (riders.length === 0) return new Map();
+  // Nobody is absent from a run before its day has begun.
+  const assignedAt = new Date(
+    Math.max(Date.parse(now), Date.parse(`${date}T00:00:00+05:30`)),
+  ).toISOString();
+  const wanted = riders
+    .map(({ id, branchId }) => ({ riderId: id, branchId, date, assignedAt }))
+    .sort((a, b) => a.riderId.localeCompare(b.riderId));
+  await tx.execute(sql`${insertAll(runs, wanted)} on conflict do nothing`);
+  const rows = await tx
+    .select()
+    .from(runs)
+    .where(
+      and(
+        eq(runs.date, date),
+        sql`${runs.riderId} in (select * from ${asTable(wanted, `"riderId" uuid`)})`,
+      ),
+    );
+  return new Map(rows.map((run) => [run.riderId, run]));
+}
+
+export function openClaims(db: Db, runId: string): Promise<Claim[]> {
+  return db
+    .select({
+      eventClientId: claims.eventClientId,
+      shipmentId: claims.shipmentId,
+      awb: shipments.awb,
+      codCollected: claims.codCollected,
+    })
+    .from(claims)
+    .innerJoin(shipments, eq(shipments.id, claims.shipmentId))
+    .where(and(eq(claims.runId, runId), sql`${claims.state} = 'open'`))
+    .orderBy(claims.at, claims.id);
+}

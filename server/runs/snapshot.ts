@@ -1,0 +1,92 @@
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import { indiaDate } from "@/domain/indiaTime";
+import { inRouteOrder, PRIORITIES, type Run, type RunSnapshot, type Stop } from "@/domain/run";
+import type { Context } from "@/server/context";
+import type { Db } from "@/server/db/database";
+import { branches, runs, shipments, stops, tracks } from "@/server/db/schema";
+import type { Member } from "@/server/http/access";
+import { notFound } from "@/server/http/errors";
+import { currentRunId, openClaims } from "./runs";
+
+/** A run's stops in route order. Those that the order does not name follow by priority. */
+export async function stopsInOrder(
+  db: Db,
+  run: Pick<Run, "id" | "branchId" | "riderId" | "status" | "stopOrder">,
+): Promise<Stop[]> {
+  const rows = await db
+    .select({
+      ...getTableColumns(shipments),
+      runId: stops.runId,
+      status: stops.status,
+      attempt: stops.attempt,
+      arrivedAt: stops.arrivedAt,
+      finishedAt: stops.finishedAt,
+      failReason: stops.failReason,
+      updatedAt: stops.updatedAt,
+      current: sql<boolean>`${shipments.runId} = ${stops.runId}`,
+      claimed: sql<boolean>`exists (select from claims where shipment_id = ${shipments.id} and state = 'open')`,
+    })
+    .from(stops)
+    .innerJoin(shipments, eq(shipments.id, stops.shipmentId))
+    .where(eq(stops.runId, run.id))
+    .orderBy(shipments.awb);
+  const list = rows.map(({ current, claimed, ...stop }): Stop => {
+    const held = current && stop.status !== "released";
+    return {
+      ...stop,
+      branchId: run.branchId,
+      customerPhone: held && run.status !== "closed" ? stop.customerPhone : null,
+      mayBeDelivered: claimed && held && stop.status !== "delivered",
+    };
+  });
+  list.sort((a, b) => PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority));
+  return inRouteOrder(list, run.stopOrder);
+}
+
+export function todaysSnapshot({ database, now }: Context, rider: Member): Promise<RunSnapshot> {
+  return database.transaction(async (tx) => {
+    // One view of the database, or cash could be counted both as expected and as under review.
+    await tx.execute(sql`set transaction isolation level repeatable read, read only`);
+    const [found] = await tx
+      .select({ branch: branches, row: runs, km: tracks.km })
+      .from(branches)
+      .leftJoin(runs, eq(runs.id, currentRunId(rider.id, indiaDate(now()))))
+      .leftJoin(tracks, eq(tracks.runId, runs.id))
+      .where(eq(branches.id, rider.branchId));
+    if (!found) throw notFound("Your branch");
+    const { branch, row, km } = found;
+    if (!row) return { run: null, shipments: [], claims: [], branch };
+    const {
+      id,
+      riderId,
+      branchId,
+      date,
+      status,
+      startedAt,
+      closedAt,
+      stopOrder,
+      approximate,
+      debriefed,
+    } = row;
+    const distanceKm = Math.round((km ?? 0) * 100) / 100;
+    const run = {
+      id,
+      riderId,
+      branchId,
+      date,
+      status,
+      startedAt,
+      closedAt,
+      stopOrder,
+      approximate,
+      debriefed,
+      distanceKm,
+    };
+    return {
+      run,
+      shipments: await stopsInOrder(tx, run),
+      claims: await openClaims(tx, id),
+      branch,
+    };
+  });
+}

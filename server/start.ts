@@ -1,0 +1,96 @@
+import { mkdir } from "node:fs/promises";
+import { join } from "node:path";
+import { buildApp, type AppOptions } from "@/server/app";
+import type { Context } from "@/server/context";
+import type { Database } from "@/server/db/database";
+import type { Batching } from "@/server/events/groupCommit";
+import { createIntake, type Intake } from "@/server/events/intake";
+import type { App } from "@/server/http/access";
+import { createReport, type Report } from "@/server/log";
+import { PACKAGE_ROOT } from "@/server/util/paths";
+import { RATES, type Rates } from "@/server/rates";
+import { attachSockets } from "@/server/realtime/sockets";
+import { startSignals } from "@/server/signals";
+
+export interface ServerOptions extends Pick<AppOptions, "operatorKey" | "tls" | "trustProxy"> {
+  dataDir: string;
+  /** PostgreSQL; without it the embedded database in `dataDir` is used. */
+  databaseUrl?: string;
+  port: number;
+  host?: string;
+  filesDir?: string;
+  webDir?: string;
+  now?: () => number;
+  report?: Report;
+  rates?: Partial<Rates>;
+  batching?: Batching;
+}
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  app: App;
+  intake: Intake;
+  /** Finishes and acknowledges the commits under way, then stops. */
+  close(): Promise<void>;
+}
+
+// How long a shutdown waits for uploads. A phone sends a cut one again.
+const GRACE_MS = 5000;
+
+async function openDatabase(
+  { databaseUrl, dataDir }: ServerOptions,
+  report: Report,
+): Promise<Database> {
+  return databaseUrl
+    ? (await import("@/server/db/postgres")).openPostgres(databaseUrl, report)
+    : (await import("@/server/db/embedded")).openEmbedded(dataDir, report);
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const {
+    report = createReport((line) => process.stderr.write(line)),
+    filesDir = join(options.dataDir, "files"),
+    webDir = process.env.COURIER_WEB_DIR ?? join(PACKAGE_ROOT, "dist", "web"),
+    now = Date.now,
+  } = options;
+  const rates = { ...RATES, ...options.rates };
+  await mkdir(filesDir, { recursive: true, mode: 0o700 });
+  const database = await openDatabase(options, report);
+  const signals = startSignals(database, report);
+  const context: Context = { database, signals, filesDir, now, report };
+  const batching = options.batching ?? { size: 500, lanes: database.kind === "postgres" ? 2 : 1 };
+  const intake = createIntake(context, batching, rates.events);
+  const app = await buildApp(context, intake, { ...options, webDir, rates });
+  const closeSockets = attachSockets(app.server, context, intake, rates.requests);
+
+  // Node forgets a connection once it is upgraded, and a silent one would hold the shutdown up.
+  const connections = new Set<{ destroy(): void }>();
+  app.server.on("connection", (connection) => {
+    connections.add(connection);
+    connection.once("close", () => connections.delete(connection));
+  });
+
+  async function close(): Promise<void> {
+    const cut = setTimeout(
+      () => connections.forEach((connection) => connection.destroy()),
+      GRACE_MS,
+    );
+    await Promise.all([closeSockets(), app.close()]);
+    clearTimeout(cut);
+    await signals.stop();
+    await database.close();
+  }
+
+  try {
+    const url = await app.listen({
+      port: options.port,
+      host: options.host ?? "127.0.0.1",
+      backlog: 4096,
+    });
+    return { url, context, app, intake, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
