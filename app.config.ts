@@ -35,7 +35,12 @@ const config: ExpoConfig = {
     },
     // The task manager's jobs are persisted, and Android refuses those without this.
     permissions: android(["RECEIVE_BOOT_COMPLETED"]),
-    blockedPermissions: android(["SYSTEM_ALERT_WINDOW", "VIBRATE", "READ_EXTERNAL_STORAGE"]),
+    blockedPermissions: android([
+      "SYSTEM_ALERT_WINDOW",
+      "VIBRATE",
+      "ACCESS_WIFI_STATE",
+      "READ_EXTERNAL_STORAGE",
+    ]),
   },
   ios: { bundleIdentifier: APP_ID, supportsTablet: false },
   web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
@@ -56,7 +61,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_USE,
         locationAlwaysAndWhenInUsePermission: LOCATION_USE,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked. expo-location links Core Motion, and the App Store wants a text for it.
+        motionUsagePermission: "This app does not record your motion or fitness activity.",
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: "./assets/notification.png",

@@ -37,8 +37,9 @@ export function navigateTo(stop: Destination, app: ChosenMapApp): Promise<void> 
   return open(directionsUrl(stop, app), "No map app could open this stop. Choose another one.");
 }
 
+/** Takes the ten national digits. A landline does not connect without the prefix. */
 export function dial(phone: string): Promise<void> {
-  return open(`tel:${phone.replace(/[^\d+]/g, "")}`, "The dialer could not be opened.");
+  return open(`tel:+91${phone.replace(/\D/g, "")}`, "The dialer could not be opened.");
 }
 
 export const openSettings = (): Promise<void> => Linking.openSettings();
