@@ -263,6 +263,15 @@ CREATE TABLE "reassignments" (
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_parts" (
+	"id" serial PRIMARY KEY NOT NULL,
+	"import_id" uuid NOT NULL,
+	"accepted" boolean DEFAULT false NOT NULL,
+	"staged_at" timestamp with time zone NOT NULL,
+	"date" date NOT NULL,
+	"rows" json NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_photos" ADD CONSTRAINT "attempt_photos_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -2,6 +2,7 @@
 import { cpSync, mkdirSync, mkdtempSync, rmSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { installIfNeeded, ROOT, runNode } from "./checkout.mjs";
+import { addOfflineWorker } from "./offline-worker.mjs";
 
 const [given] = process.argv.slice(2);
 const outDir = given ? resolve(process.env.INIT_CWD ?? ".", given) : join(ROOT, "dist", "web");
@@ -14,5 +15,6 @@ process.on("exit", () => rmSync(staging, { recursive: true, force: true }));
 runNode(["node_modules/expo/bin/cli", "export", "--platform", "web", "--output-dir", staging], {
   env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
 });
+addOfflineWorker(staging);
 if (!given) rmSync(outDir, { recursive: true, force: true });
 cpSync(staging, outDir, { recursive: true });

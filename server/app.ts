@@ -12,8 +12,10 @@ import { fileRoutes } from "@/server/files/routes";
 import { guardRoutes, type App } from "@/server/http/access";
 import { errorAnswerer } from "@/server/http/errors";
 import { serveWebApp } from "@/server/http/web";
+import { operatorRoutes } from "@/server/operator/routes";
 import { proofRoutes } from "@/server/proof/routes";
 import type { Rates } from "@/server/rates";
+import { routingRoutes } from "@/server/routing/routes";
 import { runRoutes } from "@/server/runs/routes";
 
 export interface AppOptions {
@@ -63,6 +65,8 @@ export async function buildApp(
   feedRoutes(app, context);
   runRoutes(app, context);
   fileRoutes(app, context);
+  routingRoutes(app);
+  await operatorRoutes(app, context);
   await proofRoutes(app, context);
   await serveWebApp(app, options.webDir);
   return app;

@@ -88,8 +88,10 @@ export const SHIPMENT_FIELDS = {
 export type ShipmentField = keyof typeof SHIPMENT_FIELDS;
 export type ShipmentInput = { [Field in ShipmentField]: z.output<(typeof SHIPMENT_FIELDS)[Field]> };
 
+/** A shipment and its place in the request, from 1. */
+export type ImportRow = ShipmentInput & { row: number };
+
 export interface RowProblem {
-  /** The shipment's place in the request, from 1. */
   row: number;
   field: ShipmentField;
   message: string;

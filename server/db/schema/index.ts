@@ -4,3 +4,4 @@ export * from "./proof";
 export * from "./runs";
 export * from "./staff";
 export * from "./tower";
+export * from "./imports";

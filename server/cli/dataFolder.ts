@@ -1,0 +1,53 @@
+import { randomBytes } from "node:crypto";
+import { existsSync, readFileSync } from "node:fs";
+import { mkdir, rm } from "node:fs/promises";
+import { join } from "node:path";
+import { writeDurably } from "@/server/util/disk";
+
+export const DATA_FOLDER = "courier-data";
+export const DEMO_FOLDER = "courier-demo";
+
+const SHORTEST_KEY = 16;
+
+export const keyFile = (dataDir: string): string => join(dataDir, "operator.key");
+const addressFile = (dataDir: string): string => join(dataDir, "server.json");
+
+export function readIfThere(path: string): string | undefined {
+  return existsSync(path) ? readFileSync(path, "utf8").trim() : undefined;
+}
+
+/** COURIER_OPERATOR_KEY, or the folder's own key, which the first start makes. */
+export async function operatorKeyFor(dataDir: string): Promise<string> {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const given = process.env.COURIER_OPERATOR_KEY;
+  if (!given && !existsSync(keyFile(dataDir))) {
+    await writeDurably(keyFile(dataDir), `${randomBytes(32).toString("base64url")}\n`);
+  }
+  const key = given || readIfThere(keyFile(dataDir))!;
+  if (key.length >= SHORTEST_KEY && /^[!-~]+$/.test(key)) return key;
+  const source = given ? "COURIER_OPERATOR_KEY" : keyFile(dataDir);
+  throw new Error(`${source} must be at least ${SHORTEST_KEY} ASCII characters, without spaces.`);
+}
+
+/** Tells the commands on this machine where the server listens. Returns the function that withdraws it. */
+export async function publishAddress(dataDir: string, url: string): Promise<() => Promise<void>> {
+  const record = JSON.stringify({ url, pid: process.pid });
+  await writeDurably(addressFile(dataDir), record);
+  return async () => {
+    if (readIfThere(addressFile(dataDir)) === record) await rm(addressFile(dataDir));
+  };
+}
+
+/** The address of the server that is running on this folder, if one is. */
+export function publishedAddress(dataDir: string): string | undefined {
+  const record = readIfThere(addressFile(dataDir));
+  if (!record) return undefined;
+  const { url, pid } = JSON.parse(record) as { url: string; pid: number };
+  try {
+    // Signal 0 only asks whether the process exists: a killed server leaves its file behind.
+    process.kill(pid, 0);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === "ESRCH") return undefined;
+  }
+  return url;
+}

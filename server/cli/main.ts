@@ -1,0 +1,47 @@
+#!/usr/bin/env node
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { Command } from "commander";
+import { PACKAGE_ROOT } from "@/server/util/paths";
+import { addBranchCommands } from "./branch";
+import { addDemoCommand } from "./demo";
+import { addImportCommand } from "./import";
+import { addServeCommand } from "./serve";
+import { addTailCommand } from "./tail";
+import { warn } from "./terminal";
+import { addUserCommands } from "./user";
+
+const { version } = JSON.parse(readFileSync(join(PACKAGE_ROOT, "package.json"), "utf8"));
+const program = new Command("courier")
+  .version(version)
+  .description("Runs and administers a Courier server.");
+
+addServeCommand(program);
+addDemoCommand(program);
+addImportCommand(program);
+addBranchCommands(program);
+addUserCommands(program);
+addTailCommand(program);
+
+function explain(error: NodeJS.ErrnoException & { port?: number }): string {
+  if (error.code === "EADDRINUSE")
+    return `Port ${error.port} is in use. Choose another with --port.`;
+  if (error.code === "ENOENT" && error.path) return `${error.path} does not exist.`;
+  if (error.code === "EISDIR") return "That is a folder, not a file.";
+  if (
+    error.syscall === "connect" ||
+    error.syscall === "getaddrinfo" ||
+    error instanceof AggregateError
+  ) {
+    return `Cannot reach the database: ${error.message || error.code}`;
+  }
+  return error.message;
+}
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  warn(`courier: ${explain(error as Error)}`);
+  // Other branches' feeds may still be followed, so stop once the message is out.
+  process.stderr.write("", () => process.exit(1));
+}

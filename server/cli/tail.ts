@@ -1,0 +1,128 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Command } from "commander";
+import type { FeedEntry } from "@/domain/feed";
+import { indiaClockTime, indiaDate } from "@/domain/indiaTime";
+import { formatRupees } from "@/domain/money";
+import type { ListedBranch } from "@/server/operator/branches";
+import { findBranches } from "./branch";
+import {
+  clientCommand,
+  connect,
+  RequestFailed,
+  type ClientOptions,
+  type OperatorClient,
+} from "./client";
+import { wholeNumber } from "./options";
+import { counted, print, warn } from "./terminal";
+
+interface TailOptions extends ClientOptions {
+  branch?: string;
+  after?: number;
+  afterId?: string;
+  json?: boolean;
+  follow: boolean;
+}
+
+const RECENT_ENTRIES = 10;
+const PAGE = 500;
+const POLL_MS = 500;
+const DEAD_LINK_MS = 10_000;
+
+function summary(entry: FeedEntry): string {
+  switch (entry.kind) {
+    case "status": {
+      const detail = entry.codCollected ? formatRupees(entry.codCollected) : entry.reason;
+      return `${entry.awb} ${entry.from} -> ${entry.to}${detail ? ` (${detail})` : ""}`;
+    }
+    case "run":
+      return entry.action;
+    case "proof":
+      return `${entry.awb}${entry.needsReview ? " needs review" : ""}`;
+    case "review":
+      return `${entry.awb} ${entry.decision}`;
+    case "debrief":
+      return entry.reviewed ? "reviewed" : "submitted";
+    case "reassignment":
+      return `${counted(entry.shipmentIds.length, "shipment")} (${entry.reason})`;
+    case "handover":
+      return `${formatRupees(entry.counted)}, variance ${formatRupees(entry.variance)}`;
+  }
+}
+
+function line(entry: FeedEntry, branch: ListedBranch): string {
+  const time = `${indiaDate(entry.receivedAt)} ${indiaClockTime(entry.receivedAt)}`;
+  return `${branch.name} #${entry.seq}  ${time}  ${entry.kind}  ${summary(entry)}`;
+}
+
+function isPassing(error: unknown): error is RequestFailed {
+  if (!(error instanceof RequestFailed)) return false;
+  return error.status === 0 || error.status === 429 || error.status >= 500;
+}
+
+async function follow(
+  client: OperatorClient,
+  branch: ListedBranch,
+  options: TailOptions,
+): Promise<void> {
+  let after = options.after ?? Math.max(0, branch.feedSeq - RECENT_ENTRIES);
+  let afterId = options.afterId;
+  let waiting = false;
+  for (;;) {
+    const query = new URLSearchParams({ branchId: branch.id, after: `${after}`, limit: `${PAGE}` });
+    if (afterId) query.set("afterId", afterId);
+    try {
+      const { entries } = await client.get<{ entries: FeedEntry[] }>(
+        `/feed?${query}`,
+        DEAD_LINK_MS,
+      );
+      if (waiting) warn(`${branch.name}: the server is back. Continuing after #${after}.`);
+      waiting = false;
+      print(
+        ...entries.map((entry) => (options.json ? JSON.stringify(entry) : line(entry, branch))),
+      );
+      const last = entries.at(-1);
+      if (last) {
+        ({ seq: after, id: afterId } = last);
+        // A slow reader holds the next page back, instead of filling memory.
+        await new Promise((written) => process.stdout.write("", written));
+        continue;
+      }
+      if (!options.follow) return;
+    } catch (error) {
+      if (!options.follow || !isPassing(error)) throw error;
+      if (!waiting) warn(`${branch.name}: ${error.message} Trying again.`);
+      waiting = true;
+    }
+    await sleep(POLL_MS);
+  }
+}
+
+async function tail(options: TailOptions): Promise<void> {
+  process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+    // The reader has seen enough, as `head` does.
+    if (error.code === "EPIPE") process.exit(0);
+    throw error;
+  });
+  const client = connect(options);
+  const branches = await findBranches(client, options.branch);
+  if (branches.length === 0) throw new Error("There is no branch yet, so there is no feed.");
+  if (branches.length > 1 && options.after) {
+    throw new Error("Each branch numbers its own feed. With --after, give --branch too.");
+  }
+  await Promise.all(branches.map((branch) => follow(client, branch, options)));
+}
+
+export function addTailCommand(program: Command): void {
+  clientCommand(program, "tail")
+    .description("print each feed entry once, in order, and wait for more")
+    .option("--branch <name or id>", "one branch's feed (default: every branch's)")
+    .option(
+      "--after <seq>",
+      `start after this entry; 0 for all (default: the last ${RECENT_ENTRIES})`,
+      wholeNumber(Number.MAX_SAFE_INTEGER),
+    )
+    .option("--after-id <id>", "that entry's id, to notice a restored database")
+    .option("--json", "print each entry as a line of JSON")
+    .option("--no-follow", "stop at the end of the feed")
+    .action(tail);
+}

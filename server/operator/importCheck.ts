@@ -1,0 +1,70 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import type { Db } from "@/server/db/database";
+import { HttpError } from "@/server/http/errors";
+import { readAssignees, readKnown } from "./importFacts";
+import { decide, runProblems, type Decision } from "./importRules";
+import type { ImportRefusal } from "./importTypes";
+import { checkShipment, type ImportRow, type RowProblem } from "./shipmentInput";
+
+/** Rows checked before riders' events get a turn. */
+const SLICE = 250;
+const MOST_LISTED = 1000;
+const MOST_IN_MESSAGE = 20;
+
+export function refusal(found: RowProblem[]): HttpError {
+  const problemCount = found.length;
+  const problems = found.sort((a, b) => a.row - b.row).slice(0, MOST_LISTED);
+  const lines = problems.slice(0, MOST_IN_MESSAGE).map(({ row, field, message, otherRow }) => {
+    return `Row ${row}, ${field}: ${message}${otherRow ? ` See row ${otherRow}.` : ""}`;
+  });
+  if (problemCount > lines.length) lines.push(`And ${problemCount - lines.length} more.`);
+  const extra: ImportRefusal = { problems, problemCount };
+  return new HttpError(400, "invalid", `Nothing was imported. ${lines.join(" ")}`, extra);
+}
+
+/** What each row would do, or a refusal that lists every problem. Writes and locks nothing. */
+export async function checkImport(
+  db: Db,
+  given: readonly unknown[],
+  date: string,
+): Promise<Decision[]> {
+  const decisions: Decision[] = [];
+  const problems: RowProblem[] = [];
+  const firstRows = new Map<string, number>();
+
+  for (let from = 0; from < given.length; from += SLICE) {
+    const slice = given.slice(from, from + SLICE).map((each, index) => {
+      const row = from + index + 1;
+      return { row, ...checkShipment(each, row) };
+    });
+    const mobiles = new Set(slice.flatMap(({ fields }) => fields.riderMobile ?? []));
+    const riders = await readAssignees(db, [...mobiles], date);
+    const known = await readKnown(
+      db,
+      slice.flatMap(({ fields }) => fields.awb ?? []),
+      date,
+    );
+
+    for (const { row, fields, problems: own } of slice) {
+      const rider = riders.get(fields.riderMobile ?? "");
+      if (fields.riderMobile && !rider) {
+        own.push({ row, field: "riderMobile", message: "is not the number of any rider." });
+      }
+      const key = fields.awb?.toUpperCase();
+      const otherRow = key && firstRows.get(key);
+      if (otherRow) own.push({ row, field: "awb", message: "is repeated.", otherRow });
+      else if (key) firstRows.set(key, row);
+
+      if (own.length > 0) problems.push(...own);
+      else
+        decisions.push(
+          decide({ ...fields, row } as ImportRow, rider!, known.get(fields.awb!), date),
+        );
+    }
+    await nextTurn();
+  }
+
+  const all = [...problems, ...runProblems(decisions, date)];
+  if (all.length > 0) throw refusal(all);
+  return decisions;
+}

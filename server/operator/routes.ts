@@ -1,0 +1,11 @@
+import type { Context } from "@/server/context";
+import type { App } from "@/server/http/access";
+import { branchRoutes } from "./branches";
+import { shipmentRoutes } from "./shipments";
+import { userRoutes } from "./users";
+
+export async function operatorRoutes(app: App, context: Context): Promise<void> {
+  branchRoutes(app, context);
+  userRoutes(app, context);
+  await shipmentRoutes(app, context);
+}
