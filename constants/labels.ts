@@ -1,4 +1,4 @@
-import type { RiderType, Vehicle } from "@/domain/account";
+import type { MapApp, RiderType, Vehicle } from "@/domain/account";
 import type { FailReason, Priority, RunStatus, ShipmentStatus } from "@/domain/run";
 
 export const STATUS_LABELS: Record<ShipmentStatus, string> = {
@@ -41,4 +41,10 @@ export const RIDER_TYPE_LABELS: Record<RiderType, string> = {
   contract: "Contract rider",
   gig: "Gig partner",
   ondemand: "On-demand associate",
+};
+
+export const MAP_APP_LABELS: Record<MapApp, string> = {
+  ask: "Ask each time",
+  google: "Google Maps",
+  other: "Another installed app",
 };

@@ -49,3 +49,8 @@ export default function OptionGroup<T extends string | number | boolean>({
   );
   return hideLabel ? group : <Labelled {...frame}>{group}</Labelled>;
 }
+
+/** Options from a table of labels, in the table's order. */
+export function optionsOf<T extends string>(labels: Record<T, string>): Option<T>[] {
+  return (Object.keys(labels) as T[]).map((value) => ({ value, label: labels[value] }));
+}

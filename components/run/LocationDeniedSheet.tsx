@@ -1,0 +1,40 @@
+import Settings from "lucide-react-native/icons/settings";
+import type { ReactElement } from "react";
+import Button from "@/components/ui/Button";
+import Sheet from "@/components/ui/Sheet";
+import Text from "@/components/ui/Text";
+import { CAN_OPEN_SETTINGS, openSettings } from "@/services/mapApps";
+import { useRunStore } from "@/store/runStore";
+import { attempt } from "@/utils/attempt";
+
+export default function LocationDeniedSheet(): ReactElement {
+  const denied = useRunStore((state) => state.locationDenied);
+  const { dismissLocationDenied: close, start } = useRunStore.getState();
+  return (
+    <Sheet visible={denied} title="Allow location to start" onClose={close}>
+      <Text>
+        Your location goes on each proof of delivery and shows your branch where the run has
+        reached. It is shared only from Start run until you close the day.
+      </Text>
+      {CAN_OPEN_SETTINGS ? (
+        <Button
+          icon={Settings}
+          label="Open settings"
+          onPress={() => void attempt("Could not open settings", openSettings)}
+        />
+      ) : (
+        <Text variant="strong">
+          Open this site's settings from the icon beside the address, and allow Location.
+        </Text>
+      )}
+      <Button
+        variant="secondary"
+        label="Try again"
+        onPress={() => {
+          close();
+          void start();
+        }}
+      />
+    </Sheet>
+  );
+}

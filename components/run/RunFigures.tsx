@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Card from "@/components/ui/Card";
+import Stat from "@/components/ui/Stat";
+import { cashFigures } from "@/domain/cash";
+import { formatRupees } from "@/domain/money";
+import type { RunSnapshot } from "@/domain/run";
+import { tally } from "@/utils/runProgress";
+
+export default function RunFigures({ snapshot }: { snapshot: RunSnapshot }): ReactElement {
+  const { own, delivered, failed, pending } = tally(snapshot.shipments);
+  const { onHand } = cashFigures(snapshot.shipments, snapshot.claims);
+  return (
+    <Card className="p-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
+        <Stat label="Stops" value={own} />
+        <Stat label="Delivered" value={delivered} color="positive" />
+        <Stat label="Pending" value={pending} />
+        <Stat label="Cash on hand" value={formatRupees(onHand)} />
+      </View>
+      <View aria-hidden className="h-1.5 flex-row overflow-hidden rounded-full bg-sunken">
+        <View className="bg-positive" style={{ flexGrow: delivered }} />
+        <View className="bg-danger" style={{ flexGrow: failed }} />
+        <View style={{ flexGrow: pending }} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import Notice from "@/components/ui/Notice";
+import { FAIL_REASON_LABELS } from "@/constants/labels";
+import { indiaClockTime } from "@/domain/indiaTime";
+import { isOpen, type Stop } from "@/domain/run";
+import { MAX_ATTEMPTS } from "@/domain/transitions";
+
+/** What the rider must know about a stop before anything else on its screen. */
+export default function StopNotices({ stop }: { stop: Stop }): ReactElement | null {
+  const at = stop.finishedAt ? ` at ${indiaClockTime(stop.finishedAt)}` : "";
+  if (isOpen(stop) && stop.mayBeDelivered) {
+    return (
+      <Notice
+        tone="warning"
+        title="May already be delivered"
+        message="Another rider's proof is under review. Call the customer before you go or take cash."
+      />
+    );
+  }
+  if (stop.status === "delivered") return <Notice tone="positive" title={`Delivered${at}`} />;
+  if (stop.status === "released") {
+    return (
+      <Notice
+        tone="neutral"
+        title="No longer on your run"
+        message="If you still hold this parcel, return it to your branch."
+      />
+    );
+  }
+  if (stop.status !== "failed") return null;
+  const reason = FAIL_REASON_LABELS[stop.failReason ?? "other"];
+  return (
+    <Notice
+      tone="warning"
+      title={`Failed${at}: ${reason}`}
+      message={
+        stop.attempt < MAX_ATTEMPTS
+          ? `Attempt ${stop.attempt} of ${MAX_ATTEMPTS}.`
+          : "No attempts are left today. Return the parcel to your branch."
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { useEffect, useState, type ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import Icon from "@/components/ui/Icon";
+import Text from "@/components/ui/Text";
+import { TONES } from "@/components/ui/tones";
+import { useSyncStore } from "@/store/syncStore";
+import { classes } from "@/utils/classes";
+import SyncSheet from "./SyncSheet";
+
+// On a good link an action is gone within this time, and a banner would only jolt the list.
+const GRACE_MS = 1500;
+
+function useBacklog(): boolean {
+  const since = useSyncStore((sync) => sync.waiting[0]?.createdAt);
+  const waiting = since !== undefined;
+  const [overdue, setOverdue] = useState(
+    () => waiting && Date.now() - Date.parse(since) > GRACE_MS,
+  );
+  useEffect(() => {
+    if (!waiting) return undefined;
+    const timer = setTimeout(() => setOverdue(true), GRACE_MS);
+    return () => {
+      clearTimeout(timer);
+      setOverdue(false);
+    };
+  }, [waiting]);
+  return overdue;
+}
+
+export default function SyncBanner(): ReactElement {
+  const offline = useSyncStore((sync) => sync.link === "offline");
+  const waiting = useSyncStore((sync) => sync.waiting.length);
+  const refused = useSyncStore((sync) => sync.refusals.length);
+  const latestRefusal = useSyncStore((sync) => sync.refusals.at(-1)?.message);
+  const backlog = useBacklog();
+  const [open, setOpen] = useState(false);
+
+  const { ink, tint } = TONES[refused > 0 ? "danger" : offline ? "warning" : "info"];
+  const headline = [
+    offline && "Offline",
+    waiting > 0 && `${waiting} waiting to sync`,
+    refused > 0 && `${refused} ${refused === 1 ? "needs" : "need"} attention`,
+    waiting + refused === 0 && "nothing waiting",
+  ].filter(Boolean);
+
+  return (
+    <>
+      {(offline || backlog || refused > 0) && (
+        <Pressable
+          testID="sync-banner"
+          role="button"
+          aria-live="polite"
+          onPress={() => setOpen(true)}
+          className={classes(
+            "min-h-12 flex-row items-center gap-2 px-4 py-1 active:opacity-70",
+            tint,
+          )}
+        >
+          <Icon icon={refused > 0 ? CircleAlert : offline ? CloudOff : CloudUpload} color={ink} />
+          <View className="flex-1">
+            <Text variant="label" color={ink}>
+              {headline.join(" · ")}
+            </Text>
+            {latestRefusal ? (
+              <Text variant="caption" numberOfLines={1}>
+                {latestRefusal}
+              </Text>
+            ) : null}
+          </View>
+          <Icon icon={ChevronRight} color={ink} />
+        </Pressable>
+      )}
+      {open && <SyncSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import Card from "@/components/ui/Card";
+import Notice from "@/components/ui/Notice";
+import Row from "@/components/ui/Row";
+import Sheet from "@/components/ui/Sheet";
+import Text from "@/components/ui/Text";
+import { indiaClockTime } from "@/domain/indiaTime";
+import { useNow } from "@/hooks/useNow";
+import type { SyncState, WaitingAction } from "@/services/sync/types";
+import { useSyncStore } from "@/store/syncStore";
+import RefusalNotice from "./RefusalNotice";
+
+const MOST_LISTED = 30;
+
+function nextTry(action: WaitingAction, link: SyncState["link"], now: number): string {
+  if (action.nextTryAt === null) return link === "offline" ? "Waiting for a network" : "Sending";
+  const seconds = Math.max(1, Math.ceil((action.nextTryAt - now) / 1000));
+  return `Next try in ${seconds < 90 ? `${seconds} s` : `${Math.round(seconds / 60)} min`}`;
+}
+
+export default function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { link, waiting, refusals, refresh } = useSyncStore();
+  const now = useNow(1000);
+  const unlisted =
+    Math.max(0, waiting.length - MOST_LISTED) + Math.max(0, refusals.length - MOST_LISTED);
+  return (
+    <Sheet
+      visible
+      title="Sync"
+      onClose={onClose}
+      action={waiting.length > 0 ? { label: "Send now", onPress: () => void refresh() } : null}
+    >
+      {refusals.slice(0, MOST_LISTED).map((refusal) => (
+        <RefusalNotice key={refusal.id} refusal={refusal} />
+      ))}
+      {waiting.length > 0 ? (
+        <>
+          <Text color="muted">Saved on this phone. Each is sent by itself, in this order.</Text>
+          <Card flush>
+            {waiting.slice(0, MOST_LISTED).map((action, index) => (
+              <Row
+                key={action.id}
+                divider={index > 0}
+                title={action.label}
+                detail={[
+                  `${indiaClockTime(action.createdAt)} · ${nextTry(action, link, now)}`,
+                  ...(action.lastError ? [action.lastError] : []),
+                ].join("\n")}
+              />
+            ))}
+          </Card>
+        </>
+      ) : (
+        refusals.length === 0 && (
+          <Notice
+            tone="positive"
+            title="Everything is sent"
+            message={link === "offline" ? "Keep working. New work is saved on this phone." : null}
+          />
+        )
+      )}
+      {unlisted > 0 && <Text color="muted">And {unlisted} more.</Text>}
+    </Sheet>
+  );
+}

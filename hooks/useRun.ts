@@ -1,0 +1,28 @@
+import type { Run, Stop } from "@/domain/run";
+import { useSyncStore } from "@/store/syncStore";
+
+const NO_STOPS: Stop[] = [];
+
+/** Null too for a run that has no stops and was never started: there is nothing to do on it. */
+export function useRun(): Run | null {
+  return useSyncStore(({ snapshot }) => {
+    const run = snapshot?.run ?? null;
+    return run?.status === "planned" && snapshot?.shipments.length === 0 ? null : run;
+  });
+}
+
+/** In route order. */
+export function useStops(): Stop[] {
+  return useSyncStore((sync) => sync.snapshot?.shipments ?? NO_STOPS);
+}
+
+export function useStop(id: string): Stop | undefined {
+  return useSyncStore((sync) => sync.snapshot?.shipments.find((stop) => stop.id === id));
+}
+
+/** Its place in the route, from 1; 0 if it is not on the run. */
+export function useStopNumber(id: string): number {
+  return useSyncStore(
+    (sync) => (sync.snapshot?.shipments.findIndex((stop) => stop.id === id) ?? -1) + 1,
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import RouteMapView, { HAS_STREET_MAP } from "@/components/map/RouteMapView";
+import NextStep from "@/components/run/NextStep";
+import NoRun from "@/components/run/NoRun";
+import StopList from "@/components/run/StopList";
+import SyncBanner from "@/components/sync/SyncBanner";
+import Screen from "@/components/ui/Screen";
+import type { Point } from "@/domain/geo";
+import { useRun, useStops } from "@/hooks/useRun";
+import { watchPosition } from "@/services/location";
+import { goTo } from "@/utils/goTo";
+
+function LiveMap(): ReactElement {
+  const [position, setPosition] = useState<Point | null>(null);
+  useEffect(() => watchPosition(setPosition), []);
+  return <RouteMapView stops={useStops()} position={position} onSelectStop={goTo.stop} />;
+}
+
+function SketchAboveList(): ReactElement {
+  return (
+    <View className="my-2 h-80 overflow-hidden rounded-xl border border-line">
+      <LiveMap />
+    </View>
+  );
+}
+
+export default function RouteMapScreen(): ReactElement {
+  const run = useRun();
+  return (
+    <Screen
+      inTabs
+      scroll={!run}
+      title="Route Map"
+      subtitle={run?.approximate ? "approximate order" : null}
+      banner={<SyncBanner />}
+      footer={run && !run.debriefed && <NextStep />}
+    >
+      {!run ? <NoRun /> : HAS_STREET_MAP ? <LiveMap /> : <StopList Header={SketchAboveList} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { parseRupees } from "@/domain/money";
+import { canReattempt } from "@/domain/transitions";
+import { freshFix } from "@/services/location";
+import { choosePhoto, recoverPhoto, takePhoto } from "@/services/photos";
+import { saveSignature } from "@/services/signature";
+import { deliverAction, failAction } from "@/services/sync/riderActions";
+import type { ActionDraft } from "@/services/sync/types";
+import { attempt } from "@/utils/attempt";
+import { blankDraft, isWorthKeeping, photoSlots } from "@/utils/outcomeDraft";
+import type { OutcomeDraft } from "./draftShelf";
+import { arrivalTime, useDraftStore } from "./draftStore";
+import { useSyncStore } from "./syncStore";
+import { tapNow } from "./tap";
+
+const drafts = useDraftStore.getState;
+const photoPurpose = (stopId = ""): string => `outcome/${drafts().userId}/${stopId}`;
+
+/** Keeps the form that the rider left, or begins one if the stop is out for delivery. */
+export function openOutcome(id: string): void {
+  const stop = useSyncStore.getState().snapshot?.shipments.find((shipment) => shipment.id === id);
+  const left = drafts().outcomes[id];
+  if (!left || !isWorthKeeping(left, stop)) {
+    drafts().put("outcomes", id, stop?.status === "out_for_delivery" ? blankDraft(stop) : null);
+  }
+  // While the receiver signs, the phone finds a fix, and Save need not wait for one.
+  void freshFix();
+}
+
+/** Stored at every change, so the form is safe before the camera opens. */
+export function editOutcome(id: string, change: Partial<OutcomeDraft>): void {
+  const draft = drafts().outcomes[id];
+  if (draft) drafts().put("outcomes", id, { ...draft, ...change });
+}
+
+export function discardOutcome(id: string): void {
+  drafts().put("outcomes", id, null);
+}
+
+function attachPhoto(id: string, name: string): void {
+  const draft = drafts().outcomes[id];
+  if (!draft) return;
+  const { field, most } = photoSlots(draft);
+  editOutcome(id, { [field]: [...draft[field], name].slice(-most) });
+}
+
+export function addOutcomePhoto(id: string, source: "camera" | "files"): Promise<boolean> {
+  return attempt("Could not add the photo", async () => {
+    const name = await (source === "camera" ? takePhoto : choosePhoto)(photoPurpose(id));
+    if (name) attachPhoto(id, name);
+  });
+}
+
+/** After Android killed the app behind the camera: gives the stop whose form got the photo. */
+export async function recoverOutcomePhoto(): Promise<string | null> {
+  const recovered = await recoverPhoto(photoPurpose());
+  if (!recovered) return null;
+  const id = recovered.purpose.slice(photoPurpose().length);
+  attachPhoto(id, recovered.name);
+  return id;
+}
+
+// Built on the stop as the form knew it. If it has moved since, the server rejects the event and
+// keeps the proof and the cash for review.
+async function outcomeAction(draft: OutcomeDraft): Promise<ActionDraft> {
+  const { stop, note, reason } = draft;
+  const arrivedAt = arrivalTime(drafts(), stop);
+  const tap = tapNow();
+  const finding = freshFix();
+  if (draft.outcome === "delivered") {
+    const signature = await saveSignature(draft.strokes);
+    const codCollected = parseRupees(draft.cashTyped) ?? 0;
+    const delivery = { ...draft, signature, codCollected, arrivedAt };
+    return deliverAction(stop, delivery, { ...tap, position: await finding });
+  }
+  if (!reason) throw new Error("The form has no reason.");
+  const reattempt = draft.reattempt && canReattempt({ ...stop, status: "failed" });
+  const failure = { reason, note, arrivedAt, reattempt, photo: draft.failPhotos[0] ?? null };
+  return failAction(stop, failure, { ...tap, position: await finding });
+}
+
+const saving = new Map<string, Promise<boolean>>();
+
+/** Resolves to whether the outcome is in the outbox. If it is not, the draft stays as it was. */
+export function saveOutcome(draft: OutcomeDraft): Promise<boolean> {
+  const { id } = draft.stop;
+  const { userId, outcomes } = drafts();
+  // A second tap joins the save in progress, or finds the draft gone and has nothing to do.
+  if (!outcomes[id]) return Promise.resolve(true);
+  const save =
+    saving.get(id) ??
+    attempt("Not saved. Your form is still here", async () => {
+      const action = await outcomeAction(draft);
+      if (drafts().userId !== userId) throw new Error("Sign in again to save it.");
+      useSyncStore.getState().submit(action);
+      discardOutcome(id);
+    }).finally(() => saving.delete(id));
+  saving.set(id, save);
+  return save;
+}

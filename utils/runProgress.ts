@@ -1,0 +1,43 @@
+import { isOpen, type ShipmentStatus, type Stop } from "@/domain/run";
+
+export type Tally = Record<ShipmentStatus, number> & {
+  /** Stops still this rider's: all but the released. */
+  own: number;
+  pending: number;
+};
+
+export function tally(stops: readonly Stop[]): Tally {
+  const counts = { assigned: 0, out_for_delivery: 0, delivered: 0, failed: 0, released: 0 };
+  for (const stop of stops) counts[stop.status] += 1;
+  return {
+    ...counts,
+    own: stops.length - counts.released,
+    pending: counts.assigned + counts.out_for_delivery,
+  };
+}
+
+/** The first stop that is out for delivery. Reattempts wait until the others have had their turn. */
+export function nextStop<T extends Pick<Stop, "status" | "attempt">>(
+  stops: readonly T[],
+): T | null {
+  let next: T | null = null;
+  for (const stop of stops) {
+    if (stop.status !== "out_for_delivery") continue;
+    if (!next || stop.attempt < next.attempt) next = stop;
+  }
+  return next;
+}
+
+/** A new order for the open stops, after the finished ones, which stay as they were. */
+export function withOpenOrder(stops: readonly Stop[], openOrder: readonly string[]): string[] {
+  const finished = stops.filter((stop) => !isOpen(stop)).map((stop) => stop.id);
+  return [...new Set([...finished, ...openOrder])];
+}
+
+export type FinishedStop = Stop & { finishedAt: string };
+
+export function timeline(stops: readonly Stop[]): FinishedStop[] {
+  return stops
+    .filter((stop): stop is FinishedStop => stop.finishedAt !== null)
+    .sort((a, b) => Date.parse(a.finishedAt) - Date.parse(b.finishedAt));
+}
