@@ -1,11 +1,16 @@
-import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
+import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import RiderTabBar from "@/components/run/RiderTabBar";
+import { classes } from "@/utils/classes";
 
-/** Out of sight, the map would keep the GPS busy and every tab would redraw at each save. */
-function WhileShown({ children }: { children: ReactElement }): ReactElement | null {
-  return useIsFocused() ? children : null;
+// Out of sight, the map would keep the GPS busy and every tab would redraw at each save, so only
+// Today's Run stays, to keep its place in the list.
+function Tab({ name, children }: { name: string; children: ReactElement }): ReactElement | null {
+  const selected = useNavigationState(({ routes, index }) => routes[index]?.name === name);
+  if (!selected && name !== "index") return null;
+  return <View className={classes("flex-1", !selected && "web:invisible")}>{children}</View>;
 }
 
 export default function RiderTabs(): ReactElement {
@@ -13,10 +18,7 @@ export default function RiderTabs(): ReactElement {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <RiderTabBar {...props} />}
-      // Today's Run stays, to keep its place in the list.
-      screenLayout={({ route, children }) =>
-        route.name === "index" ? children : <WhileShown>{children}</WhileShown>
-      }
+      screenLayout={({ route, children }) => <Tab name={route.name}>{children}</Tab>}
     />
   );
 }
