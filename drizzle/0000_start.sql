@@ -186,6 +186,7 @@ CREATE TABLE "runs" (
 	"stop_order" json DEFAULT '[]'::json NOT NULL,
 	"approximate" boolean DEFAULT false NOT NULL,
 	"debriefed" boolean DEFAULT false NOT NULL,
+	"handed_over" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "runs_riderId_date_unique" UNIQUE("rider_id","date")
 );
 --> statement-breakpoint
@@ -259,7 +260,9 @@ CREATE TABLE "reassignments" (
 	"from_rider_id" uuid NOT NULL,
 	"to_rider_id" uuid NOT NULL,
 	"staff_id" uuid NOT NULL,
+	"to_run_id" uuid NOT NULL,
 	"reason" text NOT NULL,
+	"reordered" boolean DEFAULT false NOT NULL,
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -301,17 +304,22 @@ ALTER TABLE "handovers" ADD CONSTRAINT "handovers_staff_id_users_id_fk" FOREIGN 
 ALTER TABLE "reassignments" ADD CONSTRAINT "reassignments_from_rider_id_users_id_fk" FOREIGN KEY ("from_rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reassignments" ADD CONSTRAINT "reassignments_to_rider_id_users_id_fk" FOREIGN KEY ("to_rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reassignments" ADD CONSTRAINT "reassignments_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reassignments" ADD CONSTRAINT "reassignments_to_run_id_runs_id_fk" FOREIGN KEY ("to_run_id") REFERENCES "public"."runs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_branch_id_index" ON "users" USING btree ("branch_id");--> statement-breakpoint
 CREATE INDEX "failed_attempts_shipment_id_index" ON "failed_attempts" USING btree ("shipment_id");--> statement-breakpoint
 CREATE INDEX "claims_open_by_run" ON "claims" USING btree ("run_id") WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX "claims_run_id_index" ON "claims" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "claims_shipment_id_index" ON "claims" USING btree ("shipment_id");--> statement-breakpoint
 CREATE INDEX "pods_shipment_id_index" ON "pods" USING btree ("shipment_id");--> statement-breakpoint
 CREATE INDEX "pods_run_id_index" ON "pods" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "location_pings_run_id_index" ON "location_pings" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "runs_branch_id_date_index" ON "runs" USING btree ("branch_id","date");--> statement-breakpoint
+CREATE INDEX "runs_not_handed_over" ON "runs" USING btree ("branch_id","date") WHERE not handed_over;--> statement-breakpoint
 CREATE INDEX "runs_unfinished" ON "runs" USING btree ("rider_id","date") WHERE started_at is not null and not debriefed;--> statement-breakpoint
+CREATE INDEX "shipments_run_id_index" ON "shipments" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "stops_shipment_id_index" ON "stops" USING btree ("shipment_id");--> statement-breakpoint
+CREATE INDEX "debriefs_unreviewed" ON "debriefs" USING btree ("run_id") WHERE not reviewed;--> statement-breakpoint
 CREATE VIEW "tower"."feed" AS (
   select branch_id, seq, id, fact->>'kind' as kind, rider_id, received_at,
     (fact->>'runId')::uuid as run_id, (fact->>'shipmentId')::uuid as shipment_id,

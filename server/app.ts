@@ -17,6 +17,7 @@ import { proofRoutes } from "@/server/proof/routes";
 import type { Rates } from "@/server/rates";
 import { routingRoutes } from "@/server/routing/routes";
 import { runRoutes } from "@/server/runs/routes";
+import { staffRoutes } from "@/server/staff/routes";
 
 export interface AppOptions {
   operatorKey: string;
@@ -64,6 +65,7 @@ export async function buildApp(
   eventRoutes(app, intake);
   feedRoutes(app, context);
   runRoutes(app, context);
+  staffRoutes(app, context);
   fileRoutes(app, context);
   routingRoutes(app);
   await operatorRoutes(app, context);

@@ -124,6 +124,7 @@ export const claims = pgTable(
     index("claims_open_by_run")
       .on(table.runId)
       .where(sql`state = 'open'`),
+    index().on(table.runId),
     index().on(table.shipmentId),
   ],
 );

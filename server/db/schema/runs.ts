@@ -37,10 +37,14 @@ export const runs = pgTable(
     stopOrder: json().$type<string[]>().notNull().default([]),
     approximate: boolean().notNull().default(false),
     debriefed: boolean().notNull().default(false),
+    handedOver: boolean().notNull().default(false),
   },
   (table) => [
     unique().on(table.riderId, table.date),
     index().on(table.branchId, table.date),
+    index("runs_not_handed_over")
+      .on(table.branchId, table.date)
+      .where(sql`not handed_over`),
     index("runs_unfinished")
       .on(table.riderId, table.date)
       .where(sql`started_at is not null and not debriefed`),
@@ -48,24 +52,28 @@ export const runs = pgTable(
 );
 
 /** A shipment's status and attempt are those of its stop on `runId`. */
-export const shipments = pgTable("shipments", {
-  id: uuid().primaryKey().defaultRandom(),
-  awb: text().notNull().unique(),
-  runId: uuid()
-    .notNull()
-    .references(() => runs.id),
-  customerName: text().notNull(),
-  customerPhone: text().notNull(),
-  address: text().notNull(),
-  pincode: text().notNull(),
-  lat: doublePrecision(),
-  lng: doublePrecision(),
-  weightKg: doublePrecision().notNull(),
-  pieces: integer().notNull(),
-  priority: text({ enum: PRIORITIES }).notNull(),
-  instructions: text().notNull(),
-  codAmount: rupees().notNull(),
-});
+export const shipments = pgTable(
+  "shipments",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    awb: text().notNull().unique(),
+    runId: uuid()
+      .notNull()
+      .references(() => runs.id),
+    customerName: text().notNull(),
+    customerPhone: text().notNull(),
+    address: text().notNull(),
+    pincode: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    weightKg: doublePrecision().notNull(),
+    pieces: integer().notNull(),
+    priority: text({ enum: PRIORITIES }).notNull(),
+    instructions: text().notNull(),
+    codAmount: rupees().notNull(),
+  },
+  (table) => [index().on(table.runId)],
+);
 
 /** Each run's own record of a shipment, which stays when the shipment moves on. */
 export const stops = pgTable(

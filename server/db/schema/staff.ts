@@ -1,22 +1,32 @@
-import { boolean, json, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { boolean, index, json, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import type { Claim } from "@/domain/cash";
 import type { DebriefItem } from "@/domain/run";
+import { REASSIGN_REASONS } from "@/domain/staff";
 import { users } from "./accounts";
 import { instant, rupees } from "./columns";
 import { runs } from "./runs";
 
-export const debriefs = pgTable("debriefs", {
-  id: uuid().primaryKey().defaultRandom(),
-  runId: uuid()
-    .notNull()
-    .unique()
-    .references(() => runs.id),
-  items: json().$type<DebriefItem[]>().notNull(),
-  issues: text().notNull(),
-  submittedAt: instant().notNull(),
-  reviewed: boolean().notNull().default(false),
-  reviewedBy: uuid().references(() => users.id),
-});
+export const debriefs = pgTable(
+  "debriefs",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    runId: uuid()
+      .notNull()
+      .unique()
+      .references(() => runs.id),
+    items: json().$type<DebriefItem[]>().notNull(),
+    issues: text().notNull(),
+    submittedAt: instant().notNull(),
+    reviewed: boolean().notNull().default(false),
+    reviewedBy: uuid().references(() => users.id),
+  },
+  (table) => [
+    index("debriefs_unreviewed")
+      .on(table.runId)
+      .where(sql`not reviewed`),
+  ],
+);
 
 export const handovers = pgTable("handovers", {
   id: uuid().primaryKey().defaultRandom(),
@@ -51,6 +61,11 @@ export const reassignments = pgTable("reassignments", {
   staffId: uuid()
     .notNull()
     .references(() => users.id),
-  reason: text({ enum: ["absent", "partial"] }).notNull(),
+  toRunId: uuid()
+    .notNull()
+    .references(() => runs.id),
+  reason: text({ enum: REASSIGN_REASONS }).notNull(),
+  /** False until the target's new route order is saved, which happens after the move commits. */
+  reordered: boolean().notNull().default(false),
   at: instant().notNull(),
 });

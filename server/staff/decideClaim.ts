@@ -1,0 +1,71 @@
+import { and, eq } from "drizzle-orm";
+import type { ClaimDecision } from "@/domain/staff";
+import { acceptProblem } from "@/domain/staffRules";
+import { claims, pods } from "@/server/db/schema";
+import type { Member } from "@/server/http/access";
+import { HttpError, notFound } from "@/server/http/errors";
+import type { Change, Ledger } from "@/server/ledger/ledger";
+import { lockShipments } from "@/server/ledger/locks";
+import { entering, stopsOfRuns, type LedgerStop } from "@/server/ledger/stops";
+import { flagHandover } from "@/server/proof/pods";
+import type { RunRow } from "@/server/runs/runs";
+import { branchRun } from "./branchRun";
+import { findClaims, type ClaimFacts } from "./claimDetails";
+
+export interface Decision {
+  claimId: string;
+  decision: ClaimDecision;
+  clientId: string;
+  note: string;
+}
+
+/** Delivers the shipment on the run where the proof was captured, and takes it from any other. */
+async function deliverOn(
+  ledger: Ledger,
+  run: RunRow,
+  held: LedgerStop,
+  change: Change,
+): Promise<void> {
+  const own = (await stopsOfRuns(ledger.tx, [run.id])).find(
+    (stop) => stop.shipmentId === held.shipmentId,
+  );
+  if (held.runId !== run.id)
+    ledger.changeStatus(held, { to: "released", at: ledger.now, clientId: change.clientId });
+  ledger.changeStatus(own ?? entering(held, run), change);
+  await flagHandover(ledger, run);
+}
+
+/** Decides one claim. Others for the same shipment stay open, since each may hold cash of its own. */
+export async function decideClaim(
+  ledger: Ledger,
+  staff: Member,
+  { claimId, decision, clientId, note }: Decision,
+): Promise<Pick<ClaimFacts, "id" | "state" | "note">> {
+  const { tx, now } = ledger;
+  const theClaim = eq(claims.id, claimId);
+  const [stored] = await tx.select().from(claims).where(theClaim);
+  const run = await branchRun(tx, staff, stored?.runId, "That proof");
+  const [held] = await lockShipments(tx, stored ? [stored.shipmentId] : [], [run.riderId]);
+  const [claim] = await findClaims(tx, staff.branchId, theClaim);
+  if (!held || !claim) throw notFound("That proof");
+  const { awb, shipmentId } = claim;
+  if (claim.state !== "open")
+    throw new HttpError(409, "already_decided", `The proof for ${awb} was already ${claim.state}.`);
+  const problem = decision === "accept" && acceptProblem(awb, claim.whereabouts);
+  if (problem) throw new HttpError(409, "not_acceptable", problem);
+
+  const state = decision === "accept" ? "accepted" : "dismissed";
+  await tx.update(claims).set({ state, note, staffId: staff.id, decidedAt: now }).where(theClaim);
+  const [place] = await tx
+    .update(pods)
+    .set({ needsReview: false })
+    .where(and(eq(pods.riderId, run.riderId), eq(pods.eventClientId, claim.eventClientId)))
+    .returning({ lat: pods.lat, lng: pods.lng });
+  if (decision === "accept")
+    await deliverOn(ledger, run, held, { to: "delivered", at: claim.at, clientId, ...place });
+  ledger.announce(
+    { branchId: run.branchId, riderId: run.riderId, otherRiderId: held.riderId },
+    { kind: "review", claimId, decision: state, shipmentId, awb, runId: run.id },
+  );
+  return { id: claimId, state, note };
+}

@@ -1,0 +1,64 @@
+import { randomUUID } from "node:crypto";
+import { cashFigures, cashVariance, countedClaims } from "@/domain/cash";
+import { formatRupees } from "@/domain/money";
+import type { Handover, HandoverRequest } from "@/domain/staff";
+import { isFlagged } from "@/domain/staffRules";
+import { openStopsRejection } from "@/domain/transitions";
+import { handovers } from "@/server/db/schema";
+import type { Member } from "@/server/http/access";
+import { HttpError } from "@/server/http/errors";
+import type { Ledger } from "@/server/ledger/ledger";
+import { lockRiders } from "@/server/ledger/locks";
+import { openClaims } from "@/server/runs/runs";
+import { stopsInOrder } from "@/server/runs/snapshot";
+import { branchRun } from "./branchRun";
+
+export async function confirmHandover(
+  ledger: Ledger,
+  staff: Member,
+  request: HandoverRequest,
+): Promise<Handover> {
+  const { tx, now: at } = ledger;
+  const { runId, counted, note } = request;
+  await lockRiders(tx, [(await branchRun(tx, staff, runId)).riderId]);
+  const run = await branchRun(tx, staff, runId);
+  if (run.handedOver)
+    throw new HttpError(409, "already_confirmed", "This run's handover is already confirmed.");
+  const stops = await stopsInOrder(tx, run);
+  const open = openStopsRejection(stops);
+  if (open) throw new HttpError(409, open.code, open.message);
+  const claims = await openClaims(tx, runId);
+  const { expected } = cashFigures(stops, claims);
+  if (cashVariance(expected, request.expected) !== 0) {
+    const message = `Expected cash is now ${formatRupees(expected)}, not ${formatRupees(request.expected)}. Check it and confirm again.`;
+    throw new HttpError(409, "expected_changed", message, { expected });
+  }
+
+  const delivered = new Set(
+    stops.filter((stop) => stop.status === "delivered").map(({ id }) => id),
+  );
+  const figures = {
+    runId,
+    expected,
+    counted,
+    variance: cashVariance(expected, counted),
+    flagged: isFlagged(request),
+  };
+  const handover = {
+    ...figures,
+    id: randomUUID(),
+    staffId: staff.id,
+    underReview: countedClaims(claims, (id) => delivered.has(id)),
+    lateProofAt: null,
+    note,
+    at,
+  };
+  await tx.insert(handovers).values(handover);
+  ledger.changeRun(runId, { handedOver: true });
+  if (run.status !== "closed") {
+    ledger.changeRun(runId, { status: "closed", closedAt: at });
+    ledger.announce(run, { kind: "run", runId, action: "close", at });
+  }
+  ledger.announce(run, { kind: "handover", handoverId: handover.id, ...figures });
+  return handover;
+}

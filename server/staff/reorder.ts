@@ -1,0 +1,86 @@
+import { and, eq } from "drizzle-orm";
+import type { Point } from "@/domain/geo";
+import { nearestNeighbourOrder } from "@/domain/routeOrder";
+import { inRouteOrder, isOpen, type RunProgress, type Stop } from "@/domain/run";
+import type { Reassignment } from "@/domain/staff";
+import type { Context } from "@/server/context";
+import type { Db } from "@/server/db/database";
+import { branches, positions, reassignments, runs } from "@/server/db/schema";
+import { withLedger, type Ledger } from "@/server/ledger/ledger";
+import { lockRiders } from "@/server/ledger/locks";
+import { optimizeOrder } from "@/server/routing/optimize";
+import type { RunRow } from "@/server/runs/runs";
+import { stopsInOrder } from "@/server/runs/snapshot";
+
+type Order = Pick<RunProgress, "stopOrder" | "approximate">;
+
+interface Route {
+  run: RunRow;
+  from: Point;
+  stops: Stop[];
+}
+
+const MOST_SEARCHES = 3;
+
+/** Null when nothing is left to do: an earlier copy of the request saved the order. */
+async function routeToOrder(db: Db, reassignmentId: string): Promise<Route | null> {
+  const [found] = await db
+    .select({ run: runs, branch: branches, position: positions })
+    .from(reassignments)
+    .innerJoin(runs, eq(runs.id, reassignments.toRunId))
+    .innerJoin(branches, eq(branches.id, runs.branchId))
+    .leftJoin(positions, eq(positions.riderId, runs.riderId))
+    .where(and(eq(reassignments.id, reassignmentId), eq(reassignments.reordered, false)));
+  if (!found || found.run.status === "closed") return null;
+  const { run, position, branch } = found;
+  return { run, from: position ?? branch, stops: await stopsInOrder(db, run) };
+}
+
+async function search(context: Context, { from, stops }: Route): Promise<Order> {
+  const open = stops.filter(isOpen);
+  try {
+    return { stopOrder: await optimizeOrder(from, open), approximate: false };
+  } catch (error) {
+    context.report("A reassigned run was given the approximate order", error);
+    return { stopOrder: nearestNeighbourOrder(from, open), approximate: true };
+  }
+}
+
+/** Answers false, saving nothing, if a stop came during the search and another search is allowed. */
+async function save(
+  ledger: Ledger,
+  { id, toRiderId }: Reassignment,
+  order: Order,
+  mayRetry: boolean,
+): Promise<boolean> {
+  const { tx, now } = ledger;
+  await lockRiders(tx, [toRiderId]);
+  const route = await routeToOrder(tx, id);
+  if (!route) return true;
+  const { run, stops } = route;
+  const open = inRouteOrder(stops.filter(isOpen), order.stopOrder);
+  const searched = new Set(order.stopOrder);
+  if (mayRetry && open.some((stop) => !searched.has(stop.id))) return false;
+
+  // Finished stops keep their places, and the open ones fill the rest.
+  let next = 0;
+  const stopOrder = stops.map((stop) => ((isOpen(stop) && open[next++]) || stop).id);
+  await tx.update(reassignments).set({ reordered: true }).where(eq(reassignments.id, id));
+  ledger.changeRun(run.id, { stopOrder, approximate: order.approximate });
+  ledger.announce(run, { kind: "run", runId: run.id, action: "order", at: now });
+  return true;
+}
+
+/**
+ * Orders the run that received the stops. The search holds no lock, so the rider's events go on
+ * meanwhile. If the server dies first, the repeated request finishes the job.
+ */
+export async function reorderAfter(context: Context, reassignment: Reassignment): Promise<void> {
+  for (let searches = 1; ; searches++) {
+    const route = await routeToOrder(context.database.db, reassignment.id);
+    if (!route) return;
+    const order = await search(context, route);
+    const mayRetry = searches < MOST_SEARCHES;
+    if (await withLedger(context, (ledger) => save(ledger, reassignment, order, mayRetry))) return;
+  }
+}
