@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Card from "@/components/ui/Card";
+import Stat from "@/components/ui/Stat";
+import { cashVariance } from "@/domain/cash";
+import { formatRupees } from "@/domain/money";
+import { signedRupees } from "@/utils/staffWords";
+
+interface CashFiguresProps {
+  expected: number;
+  underReview: number;
+  /** Null until an amount is typed. */
+  counted: number | null;
+  /** Where no field shows it. */
+  showCounted?: boolean;
+}
+
+export default function CashFigures({
+  expected,
+  underReview,
+  counted,
+  showCounted,
+}: CashFiguresProps): ReactElement {
+  const variance = counted === null ? null : cashVariance(expected, counted);
+  const verdict = variance === 0 ? "positive" : "danger";
+  return (
+    <Card className="p-3">
+      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+        <Stat label="Expected" value={formatRupees(expected)} />
+        {underReview > 0 && (
+          <Stat label="Under review" color="warning" value={formatRupees(underReview)} />
+        )}
+        {showCounted && counted !== null && <Stat label="Counted" value={formatRupees(counted)} />}
+        <Stat
+          label="Variance"
+          color={variance === null ? "muted" : verdict}
+          value={variance === null ? "–" : signedRupees(variance)}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import StateView from "@/components/ui/StateView";
+
+interface NotLoadedProps {
+  /** "the board", "this run". */
+  what: string;
+  error: string | null;
+  unreachable: boolean;
+  retry: () => void;
+}
+
+export default function NotLoaded({
+  what,
+  error,
+  unreachable,
+  retry,
+}: NotLoadedProps): ReactElement {
+  const action = { label: "Try again", onPress: retry };
+  if (unreachable) {
+    const message = `Connect to load ${what}. It appears by itself when the network is back.`;
+    return <StateView state="offline" title="No connection" message={message} action={action} />;
+  }
+  return error ? (
+    <StateView state="error" title={`Could not load ${what}`} message={error} action={action} />
+  ) : (
+    <StateView state="loading" title={`Loading ${what}`} />
+  );
+}

@@ -1,0 +1,40 @@
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import type { ReactElement } from "react";
+import { useShallow } from "zustand/react/shallow";
+import RefusalNotice from "@/components/sync/RefusalNotice";
+import Notice from "@/components/ui/Notice";
+import { usePending } from "@/hooks/useStaffData";
+import { reload, useStaffReads } from "@/store/staffReads";
+import { runSource } from "@/store/staffSources";
+import type { StaffKind } from "@/store/staffStore";
+import { useSyncStore } from "@/store/syncStore";
+import StaleNotice from "./StaleNotice";
+
+interface RunNoticesProps {
+  runId: string;
+  /** With none, every kind. */
+  kinds?: readonly StaffKind[];
+}
+
+/** A run's decisions that wait for the server, and those that it refused. */
+export default function RunNotices({ runId, kinds }: RunNoticesProps): ReactElement {
+  const { path } = runSource(runId);
+  const error = useStaffReads(({ reads }) => reads[path]?.error ?? null);
+  const pending = usePending(runId);
+  const refusals = useSyncStore(
+    useShallow((sync) => sync.refusals.filter(({ subject }) => subject === runId)),
+  );
+  const wanted = ({ kind }: { kind: string }): boolean =>
+    kinds?.some((own) => own === kind) ?? true;
+  return (
+    <>
+      <StaleNotice error={error} retry={() => void reload(path)} />
+      {refusals.filter(wanted).map((refusal) => (
+        <RefusalNotice key={refusal.id} refusal={refusal} />
+      ))}
+      {pending.filter(wanted).map(({ id, label }) => (
+        <Notice key={id} icon={CloudUpload} title="Waiting for the server" message={label} />
+      ))}
+    </>
+  );
+}

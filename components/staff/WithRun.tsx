@@ -1,0 +1,27 @@
+import type { ComponentType, ReactElement } from "react";
+import SyncBanner from "@/components/sync/SyncBanner";
+import Screen from "@/components/ui/Screen";
+import type { RunDetail } from "@/domain/staff";
+import { useRunDetail } from "@/hooks/useStaffData";
+import NotLoaded from "./NotLoaded";
+
+export interface OfRun {
+  detail: RunDetail;
+}
+
+interface WithRunProps {
+  /** Shown until the run is. */
+  title: string;
+  Content: ComponentType<OfRun>;
+}
+
+/** Loads the run that the route names, and keeps it current. */
+export default function WithRun({ title, Content }: WithRunProps): ReactElement {
+  const { data, runId, ...read } = useRunDetail();
+  if (data) return <Content key={runId} detail={data} />;
+  return (
+    <Screen title={title} back="/staff" banner={<SyncBanner />}>
+      <NotLoaded what="this run" {...read} />
+    </Screen>
+  );
+}

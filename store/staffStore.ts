@@ -1,0 +1,121 @@
+import { create } from "zustand";
+import type { BoardRow } from "@/domain/board";
+import { formatRupees } from "@/domain/money";
+import type {
+  ClaimDecision,
+  ClaimDetail,
+  Debrief,
+  HandoverRequest,
+  ReassignReason,
+  RunDetail,
+} from "@/domain/staff";
+import { newId } from "@/lib/ids";
+import type { ActionDraft } from "@/services/sync/types";
+import { attempt } from "@/utils/attempt";
+import { toast } from "@/utils/toast";
+import { counted } from "@/utils/words";
+import { useSessionStore } from "./sessionStore";
+import { onAnswered, useSyncStore } from "./syncStore";
+
+/** The kinds of staff action. The subject of each is its run's id. */
+export type StaffKind = "reassignment" | "handover" | "claim" | "debrief-review";
+
+export type Count = Pick<HandoverRequest, "counted" | "flagged" | "note">;
+
+/** Each action resolves to whether the outbox took it, and has told the user if not. */
+interface StaffState {
+  /** What has been typed into forms, so that leaving a screen does not lose it. */
+  typed: Record<string, string>;
+  type(key: string, text: string): void;
+  reassign(
+    from: RunDetail,
+    shipmentIds: string[],
+    to: BoardRow,
+    reason: ReassignReason,
+  ): Promise<boolean>;
+  confirmHandover(detail: RunDetail, count: Count): Promise<boolean>;
+  decideClaim(
+    runId: string,
+    claim: ClaimDetail,
+    decision: ClaimDecision,
+    note: string,
+  ): Promise<boolean>;
+  markReviewed(detail: RunDetail, debrief: Debrief): Promise<boolean>;
+}
+
+interface Write extends Pick<ActionDraft, "subject" | "label"> {
+  kind: StaffKind;
+  path: string;
+  expect: string;
+  fields: object;
+}
+
+const withoutId = (body: object): string => JSON.stringify({ ...body, clientId: undefined });
+
+function send({ path, expect, fields, ...action }: Write): Promise<boolean> {
+  return attempt("Could not save it on this phone", () => {
+    const { waiting, refusals, submit, dismissRefusal } = useSyncStore.getState();
+    const isDoubleTap = waiting.some(
+      ({ record }) => record?.path === path && withoutId(record.body) === withoutId(fields),
+    );
+    if (isDoubleTap) return;
+    submit({ ...action, record: { path, expect, body: { ...fields, clientId: newId() } } });
+    // This try takes the place of the one that was refused.
+    for (const { id, subject, record } of refusals)
+      if (subject === action.subject && record?.path === path) dismissRefusal(id);
+  });
+}
+
+export const useStaffStore = create<StaffState>((set) => ({
+  typed: {},
+  type: (key, text) => set(({ typed }) => ({ typed: { ...typed, [key]: text } })),
+
+  reassign: ({ run, rider }, shipmentIds, to, reason) =>
+    send({
+      kind: "reassignment",
+      subject: run.id,
+      label: `Move ${counted(shipmentIds.length, "stop")} from ${rider.name} to ${to.name}`,
+      path: "/reassignments",
+      expect: "reassignment",
+      fields: { shipmentIds, fromRiderId: rider.riderId, toRiderId: to.riderId, reason },
+    }),
+
+  confirmHandover: ({ run, rider }, count) =>
+    send({
+      kind: "handover",
+      subject: run.id,
+      label: `Handover of ${formatRupees(count.counted)} from ${rider.name}`,
+      path: "/handovers",
+      expect: "handover",
+      fields: { runId: run.id, expected: run.cash.expected, ...count },
+    }),
+
+  decideClaim: (runId, claim, decision, note) =>
+    send({
+      kind: "claim",
+      subject: runId,
+      label: `${decision === "accept" ? "Accept" : "Dismiss"} proof for ${claim.awb}`,
+      path: `/claims/${claim.id}/${decision}`,
+      expect: "claim",
+      fields: { note },
+    }),
+
+  markReviewed: ({ run, rider }, { id, submittedAt }) =>
+    send({
+      kind: "debrief-review",
+      subject: run.id,
+      label: `Mark ${rider.name}'s debrief reviewed`,
+      path: `/debriefs/${id}/review`,
+      expect: "debrief",
+      fields: { submittedAt },
+    }),
+}));
+
+// The other decisions show their result where they were made.
+onAnswered(({ kind }) => {
+  if (kind === ("reassignment" satisfies StaffKind)) toast("success", "Stops reassigned");
+});
+
+useSessionStore.subscribe(({ user }, before) => {
+  if (user?.id !== before.user?.id) useStaffStore.setState({ typed: {} });
+});
