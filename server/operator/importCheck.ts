@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Db } from "@/server/db/database";
 import { HttpError } from "@/server/http/errors";
-import { readAssignees, readKnown } from "./importFacts";
+import { readAssignees, readKnown, type Assignee } from "./importFacts";
 import { decide, runProblems, type Decision } from "./importRules";
 import type { ImportRefusal } from "./importTypes";
 import { checkShipment, type ImportRow, type RowProblem } from "./shipmentInput";
@@ -30,6 +30,7 @@ export async function checkImport(
 ): Promise<Decision[]> {
   const decisions: Decision[] = [];
   const problems: RowProblem[] = [];
+  const riders = new Map<string, Assignee>();
   const firstRows = new Map<string, number>();
 
   for (let from = 0; from < given.length; from += SLICE) {
@@ -37,8 +38,12 @@ export async function checkImport(
       const row = from + index + 1;
       return { row, ...checkShipment(each, row) };
     });
-    const mobiles = new Set(slice.flatMap(({ fields }) => fields.riderMobile ?? []));
-    const riders = await readAssignees(db, [...mobiles], date);
+    const mobiles = slice.flatMap(({ fields }) => fields.riderMobile ?? []);
+    const unseen = mobiles.filter((mobile) => !riders.has(mobile));
+    if (unseen.length > 0) {
+      for (const [mobile, rider] of await readAssignees(db, unseen, date))
+        riders.set(mobile, rider);
+    }
     const known = await readKnown(
       db,
       slice.flatMap(({ fields }) => fields.awb ?? []),

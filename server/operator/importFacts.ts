@@ -57,11 +57,12 @@ export async function readAssignees(
   return new Map(rows.map((rider) => [rider.mobile, rider]));
 }
 
-export function storedShipments(db: Db, awbs: string[]): Promise<KnownShipment["stored"][]> {
-  return db
-    .select()
+export async function shipmentIdsOf(db: Db, awbs: string[]): Promise<string[]> {
+  const rows = await db
+    .select({ id: shipments.id })
     .from(shipments)
     .where(isAnyOf(shipments.awb, awbs, "text"));
+  return rows.map(({ id }) => id);
 }
 
 /** The shipments that already have these AWBs, by AWB. */
@@ -70,7 +71,11 @@ export async function readKnown(
   awbs: string[],
   date: string,
 ): Promise<Map<string, KnownShipment>> {
-  const stored = new Map((await storedShipments(db, awbs)).map((row) => [row.id, row]));
+  const rows = await db
+    .select()
+    .from(shipments)
+    .where(isAnyOf(shipments.awb, awbs, "text"));
+  const stored = new Map(rows.map((row) => [row.id, row]));
   if (stored.size === 0) return new Map();
   const ids = [...stored.keys()];
   const stops = new Map((await currentStops(db, ids)).map((stop) => [stop.shipmentId, stop]));

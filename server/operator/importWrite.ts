@@ -3,10 +3,10 @@ import { sql } from "drizzle-orm";
 import { shipments, stops } from "@/server/db/schema";
 import { insertAll } from "@/server/db/sets";
 import type { Ledger } from "@/server/ledger/ledger";
-import { lockShipments } from "@/server/ledger/locks";
+import { lockRiders, lockShipments } from "@/server/ledger/locks";
 import { entering } from "@/server/ledger/stops";
 import { ensureRuns, type RunRow } from "@/server/runs/runs";
-import { readAssignees, readKnown, storedShipments } from "./importFacts";
+import { readAssignees, readKnown, shipmentIdsOf } from "./importFacts";
 import { decide, DETAILS, entersRun, type Decision } from "./importRules";
 import type { ImportRow } from "./shipmentInput";
 
@@ -26,11 +26,12 @@ export async function decideLocked(
   const mobiles = [...new Set(rows.map((row) => row.riderMobile))];
   const awbs = rows.map((row) => row.awb);
   const riderIds = [...(await readAssignees(tx, mobiles, date)).values()].map((rider) => rider.id);
-  const shipmentIds = (await storedShipments(tx, awbs)).map((shipment) => shipment.id);
-  await lockShipments(tx, shipmentIds, riderIds);
+  const shipmentIds = await shipmentIdsOf(tx, awbs);
+  const anyKnown = shipmentIds.length > 0;
+  await (anyKnown ? lockShipments(tx, shipmentIds, riderIds) : lockRiders(tx, riderIds));
   const riders = await readAssignees(tx, mobiles, date);
-  const known = await readKnown(tx, awbs, date);
-  return rows.map((row) => decide(row, riders.get(row.riderMobile)!, known.get(row.awb), date));
+  const known = anyKnown ? await readKnown(tx, awbs, date) : null;
+  return rows.map((row) => decide(row, riders.get(row.riderMobile)!, known?.get(row.awb), date));
 }
 
 function move(ledger: Ledger, { stop, date }: NonNullable<Decision["known"]>, run: RunRow): void {
