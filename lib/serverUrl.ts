@@ -1,6 +1,6 @@
 import Constants from "expo-constants";
 
-const DEVELOPMENT_PORT = 4000;
+const DEVELOPMENT_PORT = 4400;
 
 /** Throws if a release was built without an HTTPS address, so no token ever travels in the clear. */
 export function serverUrl(): string {

@@ -1,12 +1,11 @@
 import { hasPoint, type Point } from "@/domain/geo";
 import { isOpen, type Stop } from "@/domain/run";
 import type { ColorName } from "@/theme/colors";
-
-export type MapStop = Pick<Stop, "id" | "lat" | "lng" | "status">;
+import { nextStop } from "@/utils/runProgress";
 
 export interface RouteMapProps {
   /** All of the run's stops in route order: a pin's number is its place here. */
-  stops: readonly MapStop[];
+  stops: readonly Stop[];
   position: Point | null;
   onSelectStop(id: string): void;
 }
@@ -25,8 +24,8 @@ const FINISHED: Partial<Record<Stop["status"], ColorName>> = {
 };
 
 /** Released stops and stops without coordinates keep their number but get no pin. */
-export function pinsOf(stops: readonly MapStop[]): Pin[] {
-  const next = stops.find(isOpen);
+export function pinsOf(stops: readonly Stop[]): Pin[] {
+  const next = nextStop(stops) ?? stops.find(isOpen);
   return stops.flatMap((stop, index) => {
     if (!hasPoint(stop) || stop.status === "released") return [];
     const { id, lat, lng } = stop;

@@ -83,23 +83,23 @@ function pullInside(spot: Spot, { width, height }: Size): Spot | null {
   return beyond > 1 ? { x: width / 2 + dx / beyond, y: height / 2 + dy / beyond } : null;
 }
 
-/** North is up. Earlier stops get their number first. */
+/** North is up. The next stop gets its number first, then the others in route order. */
 export function layOutSketch(pins: readonly Pin[], position: Point | null, size: Size): Sketch {
   const fitted = pointsToFit(pins, position);
   if (fitted.length === 0) return { pins: [], rider: null };
   const project = projector(fitted, size);
-  const taken: Spot[] = [];
+  const taken = pins.filter((pin) => pin.next).map(project);
   const placed = pins.map((pin) => {
     const spot = project(pin);
-    const numbered =
-      pin.open && taken.every(({ x, y }) => Math.hypot(x - spot.x, y - spot.y) >= 2 * PIN_RADIUS);
+    const clear = taken.every(({ x, y }) => Math.hypot(x - spot.x, y - spot.y) >= 2 * PIN_RADIUS);
+    const numbered = pin.next || (pin.open && clear);
     if (numbered) taken.push(spot);
     return { ...pin, ...spot, numbered };
   });
   if (!position) return { pins: placed, rider: null };
   const spot = project(position);
   const atEdge = pullInside(spot, size);
-  const target = pins.find((pin) => pin.open) ?? pins[0];
+  const target = pins.find((pin) => pin.next) ?? pins[0];
   const kmAway = atEdge && target ? kmBetween(position, target) : null;
   return { pins: placed, rider: { ...(atEdge ?? spot), kmAway } };
 }
