@@ -26,5 +26,7 @@ export function runNpm(args, options) {
 export function installIfNeeded() {
   if (existsSync(join(ROOT, "node_modules", ".bin"))) return;
   console.error("Installing packages. This happens once and takes a few minutes.");
-  runNpm(["ci", "--include=dev", "--no-audit", "--no-fund"]);
+  // npm hands its own flags down to scripts, and these three would leave nothing to build with.
+  const overruled = ["--include=dev", "--global=false", "--dry-run=false"];
+  runNpm(["ci", ...overruled, "--no-audit", "--no-fund"]);
 }
