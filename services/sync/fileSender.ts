@@ -60,7 +60,7 @@ export function createFileSender(
   }
 
   function* readyJobs(): Generator<Job> {
-    const documentPaths = new Set<string>();
+    const documentSlots = new Set<string>();
     let behindRecord = false;
     for (const entry of ledger.outbox.entries) {
       if (awaitsEvents(entry)) return;
@@ -71,8 +71,9 @@ export function createFileSender(
       } else if (!behindRecord) {
         for (const file of filesToTry(entry)) {
           // An older upload that was retried later would replace the newer one.
-          if (!documentPaths.has(file.path)) yield { entry, file };
-          documentPaths.add(file.path);
+          const slot = file.path.replace(/\?.*/, "");
+          if (!documentSlots.has(slot)) yield { entry, file };
+          documentSlots.add(slot);
         }
       }
     }

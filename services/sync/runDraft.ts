@@ -73,7 +73,7 @@ export function draftRun(snapshot: RunSnapshot): RunDraft {
       if (event.type === "status") {
         claimCash(event);
         const stop = stopOf(event);
-        if (stop && verdict.code === "reassigned") {
+        if (stop && stop.status !== "delivered" && verdict.code === "reassigned") {
           stops.set(stop.id, { ...stop, status: "released", customerPhone: null });
         }
       }

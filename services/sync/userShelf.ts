@@ -37,7 +37,7 @@ export function openUserShelf(
   report: (error: unknown) => void,
 ): UserShelf {
   const root = `${userId}/`;
-  const unwritten = new Map<string, object | null>();
+  const unwritten: { key: string; value: object | null }[] = [];
   let failing = false;
 
   return {
@@ -51,13 +51,13 @@ export function openUserShelf(
           return { key: key.slice(root.length), text, value: decode<T>(text) };
         }),
     writeNow: (key, value) => shelf.set(root + key, encode(value)),
-    write(newKey, newValue) {
-      unwritten.set(newKey, newValue);
+    write(key, value) {
+      unwritten.push({ key, value });
       try {
-        for (const [key, value] of unwritten) {
-          if (value) shelf.set(root + key, encode(value));
-          else shelf.remove(root + key);
-          unwritten.delete(key);
+        for (let next = unwritten[0]; next; next = unwritten[0]) {
+          if (next.value) shelf.set(root + next.key, encode(next.value));
+          else shelf.remove(root + next.key);
+          unwritten.shift();
         }
         failing = false;
       } catch (error) {

@@ -1,0 +1,52 @@
+import { sql } from "drizzle-orm";
+import type { Database } from "@/server/db/database";
+import type { Intake } from "@/server/events/intake";
+
+/** A bug wrapped around the real server, to show that the simulation would notice it. */
+export interface Plant {
+  database?(database: Database): Database;
+  intake?(intake: Intake, database: Database): Intake;
+}
+
+/** Forgets an event's verdict when the event comes again. */
+export const noDedupe: Plant = {
+  intake(intake, { db }) {
+    let line: Promise<unknown> = Promise.resolve();
+    const answered = new Set<string>();
+    return {
+      ...intake,
+      async event(riderId, message: any, socket) {
+        const { clientId } = message;
+        const forget = () => db.execute(sql`delete from verdicts where client_id = ${clientId}`);
+        await (line = answered.has(clientId) ? line.then(forget) : line.then());
+        const ack = await intake.event(riderId, message, socket);
+        answered.add(clientId);
+        return ack;
+      },
+    };
+  },
+};
+
+/** Answers as soon as a transaction's work is done, whether or not it then commits. */
+export const ackBeforeCommit: Plant = {
+  database: (database) => ({
+    ...database,
+    async transaction(work) {
+      let done: { result: any } | undefined;
+      await database
+        .transaction(async (tx) => (done = { result: await work(tx) }))
+        .catch((error) => {
+          if (!done) throw error;
+        });
+      return done!.result;
+    },
+  }),
+};
+
+export const afterIgnored: Plant = {
+  intake: (intake) => ({
+    ...intake,
+    event: (riderId, message: any, socket) =>
+      intake.event(riderId, { ...message, after: null }, socket),
+  }),
+};
