@@ -93,6 +93,54 @@ CREATE TABLE "verdicts" (
 	CONSTRAINT "verdicts_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"details" json,
+	"reject_reason" text,
+	"submitted_at" timestamp with time zone,
+	"submission" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp with time zone,
+	CONSTRAINT "applications_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"application_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"file_ref" uuid NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"decided_by" uuid,
+	CONSTRAINT "documents_applicationId_kind_unique" UNIQUE("application_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "lesson_images" (
+	"name" text PRIMARY KEY NOT NULL,
+	"content_type" text NOT NULL,
+	"base64" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" text PRIMARY KEY NOT NULL,
+	"order" integer NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"questions" json NOT NULL,
+	"quiz_version" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "training_progress" (
+	"user_id" uuid NOT NULL,
+	"lesson_id" text NOT NULL,
+	"best_score" integer NOT NULL,
+	"passed" boolean NOT NULL,
+	CONSTRAINT "training_progress_user_id_lesson_id_pk" PRIMARY KEY("user_id","lesson_id")
+);
+--> statement-breakpoint
 CREATE TABLE "attempt_photos" (
 	"rider_id" uuid NOT NULL,
 	"event_client_id" uuid NOT NULL,
@@ -277,6 +325,13 @@ CREATE TABLE "import_parts" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_file_ref_files_ref_fk" FOREIGN KEY ("file_ref") REFERENCES "public"."files"("ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_progress" ADD CONSTRAINT "training_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_progress" ADD CONSTRAINT "training_progress_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_photos" ADD CONSTRAINT "attempt_photos_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempt_photos" ADD CONSTRAINT "attempt_photos_ref_files_ref_fk" FOREIGN KEY ("ref") REFERENCES "public"."files"("ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,12 +366,14 @@ CREATE INDEX "failed_attempts_shipment_id_index" ON "failed_attempts" USING btre
 CREATE INDEX "claims_open_by_run" ON "claims" USING btree ("run_id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "claims_run_id_index" ON "claims" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "claims_shipment_id_index" ON "claims" USING btree ("shipment_id");--> statement-breakpoint
+CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "pods_shipment_id_index" ON "pods" USING btree ("shipment_id");--> statement-breakpoint
 CREATE INDEX "pods_run_id_index" ON "pods" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "location_pings_run_id_index" ON "location_pings" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "runs_branch_id_date_index" ON "runs" USING btree ("branch_id","date");--> statement-breakpoint
 CREATE INDEX "runs_not_handed_over" ON "runs" USING btree ("branch_id","date") WHERE not handed_over;--> statement-breakpoint
 CREATE INDEX "runs_unfinished" ON "runs" USING btree ("rider_id","date") WHERE started_at is not null and not debriefed;--> statement-breakpoint
+CREATE INDEX "shipments_bare_awb" ON "shipments" USING btree (upper(ltrim(awb, '0')));--> statement-breakpoint
 CREATE INDEX "shipments_run_id_index" ON "shipments" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "stops_shipment_id_index" ON "stops" USING btree ("shipment_id");--> statement-breakpoint
 CREATE INDEX "debriefs_unreviewed" ON "debriefs" USING btree ("run_id") WHERE not reviewed;--> statement-breakpoint

@@ -1,11 +1,10 @@
 import { strFromU8, unzipSync, zipSync, type Unzipped } from "fflate";
 import readWorkbook from "read-excel-file/universal";
 import { findHeader, LEAST_HEADINGS } from "./columns";
-import { MEGABYTE, UnreadableManifest, type Sheet } from "./sheet";
+import { EXCEL_ROWS, MEGABYTE, UnreadableManifest, type Sheet } from "./sheet";
 
 const MOST_UNPACKED_MB = 200;
 const MOST_CELLS = 10_000_000;
-const EXCEL_ROWS = 1_048_576;
 const EXCEL_DIGITS = 15;
 
 /** fflate never writes more than an entry's declared size, so the sum bounds a zip bomb too. */

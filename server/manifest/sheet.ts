@@ -1,4 +1,6 @@
 export const MEGABYTE = 1024 * 1024;
+/** The most rows that a spreadsheet can save, empty ones included. */
+export const EXCEL_ROWS = 1_048_576;
 
 /** A fault in the file. Rows count from 1 and columns from 0. */
 export interface FileProblem {

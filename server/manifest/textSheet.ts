@@ -1,11 +1,11 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import Papa from "papaparse";
 import { findHeader, HEADER_WITHIN_ROWS } from "./columns";
-import { UnreadableManifest, type Sheet } from "./sheet";
+import { EXCEL_ROWS, UnreadableManifest, type Sheet } from "./sheet";
 
 const SEPARATORS = [",", "\t", ";", "|"];
 
-function split(text: string, delimiter: string, preview = 0): Papa.ParseResult<string[]> {
+function split(text: string, delimiter: string, preview: number): Papa.ParseResult<string[]> {
   return Papa.parse<string[]>(text, { delimiter, preview, newline: "\n" });
 }
 
@@ -24,9 +24,14 @@ export function readTextSheet(bytes: Uint8Array): Sheet {
 
   // A title above the header misleads Papa's own guess, so take the separator that finds headings.
   const known = SEPARATORS.map(
-    (separator) => findHeader(split(text, separator, HEADER_WITHIN_ROWS).data).known,
+    (each) => findHeader(split(text, each, HEADER_WITHIN_ROWS).data).known,
   );
-  const { data, errors } = split(text, SEPARATORS[known.indexOf(Math.max(...known))]!);
+  const separator = SEPARATORS[known.indexOf(Math.max(...known))]!;
+  const { data, errors } = split(text, separator, EXCEL_ROWS + 2);
+  // The final line break makes one more, empty, row.
+  if (data.length > EXCEL_ROWS + 1) {
+    throw new UnreadableManifest(`The file has more than ${EXCEL_ROWS} lines. Split it.`);
+  }
   const misquotedRows = new Set(errors.map((error) => (error.row ?? 0) + 1));
   return {
     rows: data,

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Db } from "@/server/db/database";
 import { HttpError } from "@/server/http/errors";
-import { readAssignees, readKnown, type Assignee } from "./importFacts";
+import { readAssignees, readKnown, readLookalikes, type Assignee } from "./importFacts";
 import { decide, runProblems, type Decision } from "./importRules";
 import type { ImportRefusal } from "./importTypes";
 import { checkShipment, type ImportRow, type RowProblem } from "./shipmentInput";
@@ -20,6 +20,18 @@ export function refusal(found: RowProblem[]): HttpError {
   if (problemCount > lines.length) lines.push(`And ${problemCount - lines.length} more.`);
   const extra: ImportRefusal = { problems, problemCount };
   return new HttpError(400, "invalid", `Nothing was imported. ${lines.join(" ")}`, extra);
+}
+
+async function lookalikeProblems(db: Db, added: readonly Decision[]): Promise<RowProblem[]> {
+  const found = await readLookalikes(
+    db,
+    added.map(({ row }) => row),
+  );
+  return found.map(({ row, awb }) => ({
+    row,
+    field: "awb",
+    message: `looks like ${awb}, which this customer already has. Write it exactly so, with any leading zeros.`,
+  }));
 }
 
 /** What each row would do, or a refusal that lists every problem. Writes and locks nothing. */
@@ -50,6 +62,7 @@ export async function checkImport(
       date,
     );
 
+    const checkedBefore = decisions.length;
     for (const { row, fields, problems: own } of slice) {
       const rider = riders.get(fields.riderMobile ?? "");
       if (fields.riderMobile && !rider) {
@@ -66,6 +79,8 @@ export async function checkImport(
           decide({ ...fields, row } as ImportRow, rider!, known.get(fields.awb!), date),
         );
     }
+    const added = decisions.slice(checkedBefore).filter(({ action }) => action === "add");
+    problems.push(...(await lookalikeProblems(db, added)));
     await nextTurn();
   }
 

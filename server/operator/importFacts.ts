@@ -3,8 +3,9 @@ import type { UserStatus } from "@/domain/account";
 import type { RunStatus } from "@/domain/run";
 import type { Db } from "@/server/db/database";
 import { runs, shipments, users } from "@/server/db/schema";
-import { isAnyOf, selectRows } from "@/server/db/sets";
+import { asTable, isAnyOf, selectRows } from "@/server/db/sets";
 import { currentStops, type LedgerStop } from "@/server/ledger/stops";
+import type { ImportRow } from "./shipmentInput";
 
 export interface Assignee {
   id: string;
@@ -97,5 +98,23 @@ export async function readKnown(
       const known = { ...history, stored: stored.get(history.id)!, stop: stops.get(history.id)! };
       return [known.stored.awb, known];
     }),
+  );
+}
+
+/**
+ * By row, a stored AWB for the same customer that differs only in leading zeros or case. Saving a
+ * manifest from a spreadsheet drops the zeros, and the parcel would then be collected for twice.
+ */
+export async function readLookalikes(
+  db: Db,
+  rows: readonly ImportRow[],
+): Promise<{ row: number; awb: string }[]> {
+  if (rows.length === 0) return [];
+  const wanted = rows.map(({ row, awb, customerPhone }) => ({ row, awb, phone: customerPhone }));
+  return selectRows(
+    db,
+    sql`select x.row, s.awb from ${asTable(wanted, `"row" int, awb text, phone text`)}, lateral (
+      select awb from shipments where upper(ltrim(awb, '0')) = upper(ltrim(x.awb, '0'))
+        and awb <> x.awb and customer_phone = x.phone limit 1) s`,
   );
 }

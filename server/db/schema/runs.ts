@@ -72,7 +72,7 @@ export const shipments = pgTable(
     instructions: text().notNull(),
     codAmount: rupees().notNull(),
   },
-  (table) => [index().on(table.runId)],
+  (table) => [index("shipments_bare_awb").on(sql`upper(ltrim(awb, '0'))`), index().on(table.runId)],
 );
 
 /** Each run's own record of a shipment, which stays when the shipment moves on. */

@@ -182,6 +182,7 @@ describe("files that cannot be read", () => {
     ["a zip bomb", bomb(), /more than 200 MB/],
     ["a far stray cell", xlsx({ Today: [] }, { "xl/worksheets/s0.xml": farCell }), /10 million/],
     ["two manifests", xlsx({ Mon: plain, Tue: plain }), /"Mon", "Tue" with --sheet/],
+    ["endless empty lines", csv(plain) + "\n".repeat(2_000_000), /more than 1048576 lines/],
     ["too many rows", csv([HEADER]) + "\nx".repeat(50_001), /more than 50000 rows/],
   ])("refuses %s", async (_, file, message) => {
     await expect(read(file)).rejects.toThrow(message);

@@ -131,6 +131,14 @@ describe("importing again", () => {
     expect((await a.today()).shipments[0].codAmount).toBe(450);
   });
 
+  it("refuses an AWB that has lost its leading zeros since it was imported", async () => {
+    const { a } = await morning(0);
+    const row = shipmentRow(a.mobile, { awb: "00412" });
+    await ok(send([row]));
+    expect((await send([{ ...row, awb: "412" }])).body.message).toMatch(/looks like 00412/);
+    expect(await ok(send([shipmentRow(a.mobile, { awb: "412" })]))).toMatchObject({ added: 1 });
+  });
+
   it("does not undo a reassignment", async () => {
     const { branch, a, b, rows } = await morning();
     const staff = await server.addStaff(branch);
