@@ -1,8 +1,8 @@
 import { randomBytes } from "node:crypto";
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { writeDurably } from "@/server/util/disk";
+import { syncPath, writeDurably } from "@/server/util/disk";
 
 export const DATA_FOLDER = "courier-data";
 export const DEMO_FOLDER = "courier-demo";
@@ -16,13 +16,22 @@ export function readIfThere(path: string): string | undefined {
   return existsSync(path) ? readFileSync(path, "utf8").trim() : undefined;
 }
 
+/** Exclusive, so that processes starting together on one folder agree on the key. */
+async function createKey(dataDir: string): Promise<void> {
+  const key = `${randomBytes(32).toString("base64url")}\n`;
+  try {
+    writeFileSync(keyFile(dataDir), key, { flag: "wx", mode: 0o600, flush: true });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== "EEXIST") throw error;
+  }
+  await syncPath(dataDir);
+}
+
 /** COURIER_OPERATOR_KEY, or the folder's own key, which the first start makes. */
 export async function operatorKeyFor(dataDir: string): Promise<string> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const given = process.env.COURIER_OPERATOR_KEY;
-  if (!given && !existsSync(keyFile(dataDir))) {
-    await writeDurably(keyFile(dataDir), `${randomBytes(32).toString("base64url")}\n`);
-  }
+  if (!given) await createKey(dataDir);
   const key = given || readIfThere(keyFile(dataDir))!;
   if (key.length >= SHORTEST_KEY && /^[!-~]+$/.test(key)) return key;
   const source = given ? "COURIER_OPERATOR_KEY" : keyFile(dataDir);
