@@ -74,8 +74,9 @@ export function createBoardFeed(
       const rows = keepSameItems(state.rows, ack.riders, riderIdOf);
       show({ status: "live", rows, error: null, serverOffsetMs: offsetFrom(ack.serverTime) });
     } else if (ack.result === "resumed") {
-      // It is live once the update that follows has brought the rows.
-      show({ error: null, serverOffsetMs: offsetFrom(ack.serverTime) });
+      // It is live once the update that follows has brought the rows. With no riders, none follows.
+      const status = state.rows?.length === 0 && ack.seq === state.seq ? "live" : "catching-up";
+      show({ status, error: null, serverOffsetMs: offsetFrom(ack.serverTime) });
     } else {
       const error = ack.result === "rejected" ? ack.message : "The server is busy.";
       backoff.fail(error, join);

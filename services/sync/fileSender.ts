@@ -3,6 +3,7 @@ import { explainFailure, type SyncContext } from "./context";
 import type { Lane } from "./lane";
 import type { Ledger } from "./ledger";
 import { awaitsEvents, awaitsRecord, carriesProof, filesToTry, type OutboxEntry } from "./outbox";
+import { repeatForgottenEvents } from "./recordSender";
 import { createAlarm, createBackoff, type Backoff, type Trouble } from "./timing";
 import type { ActionFile, FileVault } from "./types";
 
@@ -110,8 +111,10 @@ export function createFileSender(
       const answer = await context.api.send(path, transfer, options);
       if (!signal.aborted) ledger.fileStored(entry, file, answer);
     } catch (error) {
-      if (signal.aborted || !(error instanceof ApiError && error.isFinal)) throw error;
-      ledger.fileRefused(entry, file, error);
+      if (signal.aborted || !(error instanceof ApiError)) throw error;
+      if (error.isFinal) return ledger.fileRefused(entry, file, error);
+      await repeatForgottenEvents(context, entry, error, signal);
+      throw error;
     }
   }
 

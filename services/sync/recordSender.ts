@@ -9,6 +9,17 @@ function podIdIn(answer: unknown): string | undefined {
   return typeof id === "string" ? id : undefined;
 }
 
+/** Proof follows an answered event. A server that lacks that event was restored from a backup. */
+export async function repeatForgottenEvents(
+  context: SyncContext,
+  { action: { events } }: OutboxEntry,
+  error: ApiError,
+  signal: AbortSignal,
+): Promise<void> {
+  if (error.code !== "event_pending" || !events) return;
+  await context.api.post("/events", { events }, { signal });
+}
+
 /** Posts records in tap order, each once the events before it are answered. */
 export function createRecordSender(
   context: SyncContext,
@@ -27,7 +38,7 @@ export function createRecordSender(
 
   async function send(signal: AbortSignal): Promise<void> {
     const entry = nextInLine();
-    const { record, events } = entry?.action ?? {};
+    const record = entry?.action.record;
     if (!entry || !record) return;
     try {
       const options = { signal, expect: record.expect };
@@ -39,10 +50,7 @@ export function createRecordSender(
       const podId = podIdIn(error.body);
       if (podId) return ledger.recordStored(entry, error.body, podId);
       if (error.isFinal) return ledger.recordRefused(entry, error);
-      // The event was answered, so the server has been restored from a backup older than it.
-      if (error.code === "event_pending" && events) {
-        await context.api.post("/events", { events }, { signal });
-      }
+      await repeatForgottenEvents(context, entry, error, signal);
       throw error;
     }
   }

@@ -36,6 +36,16 @@ export function draftRun(snapshot: RunSnapshot): RunDraft {
     return true;
   }
 
+  // The server applied it from a state that this phone has not seen: a second phone's doing.
+  function catchUp(event: StatusEvent): void {
+    const stop = stopOf(event);
+    if (!stop || stop.status === "delivered") return;
+    const attempt = event.attempt ?? stop.attempt;
+    if (event.to === "delivered" || (stop.status !== "released" && attempt > stop.attempt)) {
+      stops.set(stop.id, { ...stop, ...progressAfter({ status: event.from, attempt }, event) });
+    }
+  }
+
   function moveRun(event: RunEvent): boolean {
     if (!run || !isThisRun(event.runId)) return false;
     if (runRejection(run, [...stops.values()], event)) return false;
@@ -63,7 +73,11 @@ export function draftRun(snapshot: RunSnapshot): RunDraft {
     },
     fold(event, verdict) {
       if (verdict.result === "applied") {
-        if (event.type === "status") return moveStop(event);
+        if (event.type === "status") {
+          if (moveStop(event)) return true;
+          catchUp(event);
+          return false;
+        }
         if (event.action !== "close") return moveRun(event);
         // Stops that look open here were released. The server also has the day's distance.
         if (run && isThisRun(event.runId)) changeRun(runChange(run, event));

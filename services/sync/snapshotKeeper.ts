@@ -18,7 +18,7 @@ export function createSnapshotKeeper(
   mayGo: () => boolean,
 ): SnapshotKeeper {
   const { outbox, queue, storedRun } = ledger;
-  // "now" is a request that was discarded. "later" is served only when no event waits.
+  // "later" is served only when no event waits. "now" is Refresh, or a phone with no run to show.
   let wanted: "now" | "later" | null = null;
 
   function hasUnansweredEvents(runId: string): boolean {
@@ -37,7 +37,7 @@ export function createSnapshotKeeper(
       if (!isSnapshot(snapshot)) throw foreignReply();
       ledger.settleEvents();
       if (ledger.revision() !== revision) {
-        wanted = "now";
+        wanted = queue.isEmpty() || !storedRun.snapshot() ? "now" : "later";
         return;
       }
       // It may hold some of the waiting events and whatever followed them, so look again after.
@@ -46,7 +46,7 @@ export function createSnapshotKeeper(
       if (held && held.id !== snapshot.run?.id && hasUnansweredEvents(held.id)) return;
       storedRun.save(snapshot, outbox.entries);
     } catch (error) {
-      wanted ??= "later";
+      if (!signal.aborted) wanted ??= storedRun.snapshot() ? "later" : "now";
       throw error;
     }
   }

@@ -50,16 +50,14 @@ export async function openBranch({ dice, shape, clock }: World, { database: { db
   );
 
   await db.insert(branches).values({ id: branchId, name: "Indiranagar", lat: 12.97, lng: 77.64 });
-  await db
-    .insert(users)
-    .values(
-      [...riders, ...staff].map((user, index) => ({
-        ...user,
-        branchId,
-        mobile: String(9e9 + index),
-        passwordHash: "",
-      })),
-    );
+  await db.insert(users).values(
+    [...riders, ...staff].map((user, index) => ({
+      ...user,
+      branchId,
+      mobile: String(9e9 + index),
+      passwordHash: "",
+    })),
+  );
   await db.insert(runs).values(days);
   await db.execute(insertAll(shipments, parcels));
   await db.execute(

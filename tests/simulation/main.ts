@@ -24,7 +24,7 @@ const { events, seed, riders, stops, deliveries } = program
     Math.floor(Math.random() * 2 ** 30),
   )
   .option("--riders <count>", "riders in the branch", numberIn(2, 300), 24)
-  .option("--stops <count>", "stops on each run", numberIn(1, 900), 150)
+  .option("--stops <count>", "stops on each run", numberIn(1, 900), 400)
   .option(
     "--deliveries <share>",
     "the share of outcomes that are deliveries with proof",

@@ -71,15 +71,13 @@ export function playRider(world: World, phone: Phone, dismissed: ReadonlySet<str
       return phone.tap(actions.startAction(run, stops, tap()));
     }
     if (dice.chance(0.1)) {
-      phone
-        .engine()
-        ?.addPing({
-          runId: run.id,
-          at: tap().at,
-          lat: 12.97 + dice.random() / 500,
-          lng: 77.64,
-          accuracy: 10,
-        });
+      phone.engine()?.addPing({
+        runId: run.id,
+        at: tap().at,
+        lat: 12.97 + dice.random() / 500,
+        lng: 77.64,
+        accuracy: 10,
+      });
     }
     if (dice.chance(0.04)) {
       const stopOrder = dice.some(stops, stops.length).map((stop) => stop.id);
