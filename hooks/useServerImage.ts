@@ -1,12 +1,12 @@
 import { useEffect, useState } from "react";
-import type { ImageURISource } from "react-native";
+import type { ImageSourcePropType } from "react-native";
 import { openRemoteImage } from "@/lib/remoteImage";
 import { serverUrl } from "@/lib/serverUrl";
 import { useSessionStore } from "@/store/sessionStore";
 
 interface ServerImage {
   /** Null while it loads, and after a failure. */
-  source: ImageURISource | null;
+  source: ImageSourcePropType | null;
   failed: boolean;
   /** Give this to the Image: on a phone it is the Image that fetches. */
   onError(): void;
@@ -17,7 +17,7 @@ interface ServerImage {
 export function useServerImage(path: string): ServerImage {
   const token = useSessionStore((session) => session.token);
   const [tries, setTries] = useState(0);
-  const [answer, setAnswer] = useState<{ request: string; source: ImageURISource | null }>();
+  const [answer, setAnswer] = useState<{ request: string; source: ImageSourcePropType | null }>();
   const request = `${tries} ${path}`;
 
   useEffect(() => {

@@ -38,8 +38,9 @@ export const fileStore: FileStore = {
   bytes: (name) => stored(name).bytes(),
   uri: async (name) => stored(name).uri,
   remove: async (name) => deleteIfThere(stored(name)),
+  // iOS may hold a "background" upload back for hours, and the outbox does its own retrying.
   upload: (name, { url, headers, signal }) =>
-    stored(name).upload(url, { httpMethod: "PUT", headers, signal }),
+    stored(name).upload(url, { httpMethod: "PUT", headers, signal, sessionType: "foreground" }),
   temporarySize: async (uri) => new File(uri).size,
   discardTemporary(uri) {
     if (isTemporary(uri)) deleteIfThere(new File(uri));

@@ -1,7 +1,7 @@
-import type { ImageURISource } from "react-native";
+import type { ImageSourcePropType } from "react-native";
 
 export interface RemoteImage {
-  source: ImageURISource;
+  source: ImageSourcePropType;
   release(): void;
 }
 
@@ -9,5 +9,6 @@ export async function openRemoteImage(
   uri: string,
   headers: Record<string, string>,
 ): Promise<RemoteImage> {
-  return { source: { uri, headers }, release: () => undefined };
+  // Android's Image sends the headers only when its source is a list.
+  return { source: [{ uri, headers }], release: () => undefined };
 }

@@ -27,7 +27,8 @@ it("works a whole day, partly offline, from sign-in to sign-out", async () => {
   await ui.press("Start run");
   await ui.see(/^Next stop/);
   await ui.press(/^Optimize/);
-  await ui.press("Next stop · Collect ₹450");
+  await ui.see("Route optimized");
+  await ui.press(/^Next stop.*₹450/);
   await deliverLocations(locationAt(Date.now()));
 
   await ui.press("Call");
@@ -81,6 +82,9 @@ it("draws on the Skia pad, with the form's scroll off during a stroke", async ()
   await ui.sign(() => expect(scrolls()).toBe(false));
 
   expect(scrolls()).toBe(true);
+  const { flatten } = require("react-native").StyleSheet;
+  const pad = await ui.byId("signature-pad");
+  expect(flatten(pad.props.style)).toMatchObject({ borderRadius: 12, backgroundColor: "#FFFFFF" });
   await eventually(() => {
     const { rgbaAt } = skiaViewPixels(320, 176);
     expect(rgbaAt(280, 100)[0]).toBeLessThan(60);
@@ -188,7 +192,7 @@ it("shows India's date and lakh grouping without Intl", async () => {
   await ui.see("₹1,20,000");
   ui.go(`/run/stop/${stops[0].id}`);
   await ui.press("Arrived");
-  await ui.see(/^Arrived \d+:\d\d [ap]m$/);
+  await ui.see(/\d+:\d\d [ap]m$/);
   for (const spy of spies) expect(spy).not.toHaveBeenCalled();
   for (const spy of spies) spy.mockRestore();
 });

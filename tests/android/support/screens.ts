@@ -6,6 +6,11 @@ export async function showScreens(app: App, location = "/") {
   const { ExpoRoot, router } = require("expo-router");
   const { getMockContext } = require("expo-router/build/testing-library/mock-config");
   const { createElement } = require("react");
+  // NativeWind skips both under Jest, and then class names would do nothing.
+  require("react-native-css-interop/dist/runtime/components");
+  require("react-native-css-interop").StyleSheet.registerCompiled(
+    JSON.parse(process.env.TEST_STYLES!),
+  );
   const { render, fireEvent, act } = testing;
   const view = render(createElement(ExpoRoot, { context: getMockContext("app"), location }));
   // Answers from the real server arrive whenever they like, as on a phone.

@@ -1,8 +1,10 @@
 const { spawn } = require("node:child_process");
 const { once } = require("node:events");
+const compileStyles = require("./compileStyles.cjs");
 
 /** One real server for the whole run, in a process of its own. */
 module.exports = async ({ rootDir }) => {
+  process.env.TEST_STYLES = await compileStyles(rootDir);
   const child = spawn(process.execPath, ["--import", "tsx", `${__dirname}/serve.ts`], {
     cwd: rootDir,
     stdio: ["ignore", "inherit", "inherit", "ipc"],

@@ -1,0 +1,58 @@
+import { deliver, fail, pngBytes, podFor, runEvent } from "../support/builders";
+import { anyMobile, query, riderWith, signedIn, world } from "./support/day";
+import { eventually } from "./support/launch";
+import { showScreens } from "./support/screens";
+
+it("shows the board, live, and the way to Reassign and earlier days", async () => {
+  const { branch, rider, staff, run, stops } = await riderWith([
+    { codAmount: 450 },
+    { codAmount: 450 },
+  ]);
+  await world.addRider(branch, { mobile: anyMobile(), name: "Imran Shaikh" });
+  const ui = await showScreens(await signedIn(staff));
+  await ui.see("Branch Board");
+
+  await rider.send(deliver(stops[0]));
+  await ui.see(/₹450/);
+  await ui.press(rider.user.name);
+  await ui.press("Reassign");
+  await ui.press(stops[1].customerName);
+  await ui.press(/^(Move|Choose|Next|Reassign) .*/);
+  await ui.see("Imran Shaikh");
+
+  ui.go(`/staff/run/${run.id}`);
+  ui.go("/staff/earlier");
+  await ui.see("Nothing left from earlier days");
+});
+
+it("counts the cash, reviews the debrief and opens a proof with the token", async () => {
+  const { rider, staff, run, stops } = await riderWith([{ codAmount: 1200 }, { codAmount: 1200 }]);
+  const delivered = deliver(stops[0]);
+  await rider.send(delivered, fail(stops[1]), runEvent(run, "close"));
+  const { pod } = (await rider.post("/pods", podFor(delivered))).body;
+  await rider.put(`/pods/${pod.id}/files/signature`, pngBytes());
+  const items = [{ shipmentId: stops[1].id, returnedToBranch: false }];
+  const debrief = { clientId: crypto.randomUUID(), runId: run.id, items, issues: "Flat tyre" };
+  await rider.post("/debriefs", debrief);
+
+  const ui = await showScreens(await signedIn(staff), `/staff/run/${run.id}/handover`);
+  await ui.type("Cash counted", "1150");
+  await ui.type(/^Note/, "Short by fifty");
+  await ui.press("Confirm and flag");
+  await eventually(async () => {
+    const handovers = await query(`select flagged from handovers where run_id = '${run.id}'`);
+    expect(handovers).toEqual([{ flagged: true }]);
+  });
+
+  ui.go(`/staff/run/${run.id}/debrief`);
+  await ui.see("Flat tyre");
+  await ui.press("Mark reviewed");
+  await ui.see("Debrief reviewed");
+
+  ui.go(`/staff/run/${run.id}/stop/${stops[0].id}`);
+  // Android's Image drops the headers of a source that is not in a list.
+  const [{ uri, headers }] = (await ui.field("Signature")).props.source;
+  const response = await fetch(uri, { headers });
+  expect(response.status).toBe(200);
+  expect(await response.text()).toContain("PNG");
+});
