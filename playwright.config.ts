@@ -3,7 +3,7 @@ import { delimiter, join } from "node:path";
 import { defineConfig } from "@playwright/test";
 
 function chromiumPath(): string {
-  const folders = (process.env.PATH ?? "").split(delimiter);
+  const folders: string[] = (process.env.PATH ?? "").split(delimiter);
   const found =
     process.env.CHROMIUM_PATH ??
     ["chromium", "chromium-browser", "google-chrome"]

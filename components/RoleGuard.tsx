@@ -1,7 +1,8 @@
-import { Redirect, Stack } from "expo-router";
+import { Redirect } from "expo-router";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import type { Role } from "@/domain/account";
 import { useSessionStore } from "@/store/sessionStore";
+import ScreenStack from "./ui/ScreenStack";
 
 type Visitor = Role | "guest";
 
@@ -10,7 +11,7 @@ const HOMES = { guest: "/sign-in", rider: "/run", staff: "/staff", applicant: "/
 interface RoleGuardProps {
   /** Everyone else is sent to their own home. With none, everyone is. */
   allow?: Visitor;
-  /** A headerless stack, unless given. */
+  /** A ScreenStack, unless given. */
   children?: ReactNode;
 }
 
@@ -19,9 +20,5 @@ export default function RoleGuard({ allow, children }: RoleGuardProps): ReactEle
   const visitor = user?.role ?? "guest";
   if (visitor !== allow) return <Redirect href={HOMES[visitor]} />;
   // Keyed, so that nothing typed by one user is still on screen for the next.
-  return (
-    <Fragment key={user?.id}>
-      {children ?? <Stack screenOptions={{ headerShown: false }} />}
-    </Fragment>
-  );
+  return <Fragment key={user?.id}>{children ?? <ScreenStack />}</Fragment>;
 }

@@ -20,6 +20,12 @@ export default function SignOutButton(): ReactElement {
 
   return (
     <View className="gap-2">
+      {waiting > 0 && (
+        <Text variant="caption" color="muted" className="text-center">
+          You can sign out once {counted(waiting, "waiting action")}{" "}
+          {waiting === 1 ? "has" : "have"} synced.
+        </Text>
+      )}
       <Button
         variant="danger"
         icon={LogOut}
@@ -28,12 +34,6 @@ export default function SignOutButton(): ReactElement {
         disabled={waiting > 0}
         onPress={leave}
       />
-      {waiting > 0 && (
-        <Text variant="caption" color="muted" className="text-center">
-          You can sign out once {counted(waiting, "waiting action")}{" "}
-          {waiting === 1 ? "has" : "have"} synced.
-        </Text>
-      )}
     </View>
   );
 }

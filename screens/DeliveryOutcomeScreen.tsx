@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useNavigation } from "expo-router";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import { useLayoutEffect, useState, type ReactElement } from "react";
 import OutcomeForm from "@/components/proof/OutcomeForm";
@@ -28,7 +28,7 @@ function NothingToRecord({ stop }: { stop: Stop | undefined }): ReactElement {
         state="error"
         icon={ArrowRightLeft}
         title={REASSIGNED.message}
-        message="Do not deliver it. Return the parcel to your branch."
+        message="Return the parcel to your branch. If you have already handed it over, tell them now."
       />
     );
   }
@@ -43,6 +43,7 @@ function NothingToRecord({ stop }: { stop: Stop | undefined }): ReactElement {
 
 export default function DeliveryOutcomeScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const navigation = useNavigation();
   const stop = useStop(id);
   const loaded = useSyncStore((sync) => sync.snapshot !== null);
   const stored = useDraftStore((drafts) => drafts.outcomes[id]);
@@ -54,10 +55,13 @@ export default function DeliveryOutcomeScreen(): ReactElement {
     if (loaded) openOutcome(id);
   }, [id, loaded]);
 
+  // On iOS a signature's first stroke would be taken for a swipe back.
+  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
   async function save(form: OutcomeDraft): Promise<void> {
     setSaving(form);
     if (!(await saveOutcome(form))) return setSaving(null);
-    goTo.todaysRun();
+    if (navigation.isFocused()) goTo.todaysRun();
     const what = form.outcome === "delivered" ? "Delivery saved" : "Failed attempt saved";
     toast("success", what);
   }

@@ -73,7 +73,9 @@ export default function ShipmentDetailScreen(): ReactElement {
             <StopSyncBadge stop={stop} />
           </View>
           <View>
-            <Text variant="title">{stop.customerName}</Text>
+            <Text variant="heading" className="text-xl">
+              {stop.customerName}
+            </Text>
             <Text selectable>
               {stop.address}, {stop.pincode}
             </Text>

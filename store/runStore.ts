@@ -16,7 +16,7 @@ import {
 } from "@/services/sync/riderActions";
 import type { ActionDraft } from "@/services/sync/types";
 import { attempt } from "@/utils/attempt";
-import { withOpenOrder } from "@/utils/runProgress";
+import { needsOrdering, withOpenOrder } from "@/utils/runProgress";
 import { toast } from "@/utils/toast";
 import type { DebriefDraft } from "./draftShelf";
 import { currentApi } from "./sessionStore";
@@ -40,6 +40,7 @@ interface RunState {
 }
 
 export const MAP_APP_ACTION = "map-app";
+const NOT_ORDERED = "Could not order the route";
 const OPTIMIZE_TIMEOUT_MS = 8000;
 
 const submit = (action: ActionDraft): string => useSyncStore.getState().submit(action);
@@ -67,11 +68,24 @@ async function serverOrder({ lat, lng }: Point, stops: RouteStop[]): Promise<str
 
 const routeStop = ({ id, lat, lng, priority }: Stop): RouteStop => ({ id, lat, lng, priority });
 
+/** Orders the open stops. Resolves to false if it had to fall back on an approximate order. */
+async function orderRoute(fix: Point | null): Promise<boolean> {
+  const position = fix ?? (await lastKnownPosition()) ?? today().branch;
+  const seen = today();
+  const open = seen.shipments.filter(isOpen).map(routeStop);
+  const best = await serverOrder(position, open);
+  const { run, shipments } = today(seen.run.id);
+  const stopOrder = withOpenOrder(shipments, best ?? nearestNeighbourOrder(position, open));
+  if (run.status !== "closed")
+    submit(orderAction(run, { stopOrder, approximate: !best }, tapNow()));
+  return best !== null;
+}
+
 export const useRunStore = create<RunState>((set, get) => {
   async function oneAtATime(
     flag: "refreshing" | "starting" | "optimizing",
     failure: string,
-    work: () => Promise<void>,
+    work: () => Promise<unknown>,
   ): Promise<void> {
     if (get()[flag]) return;
     set({ [flag]: true });
@@ -99,27 +113,24 @@ export const useRunStore = create<RunState>((set, get) => {
           set({ locationDenied: true });
           return;
         }
-        const tap = tapNow(await freshFix());
+        const fix = await freshFix();
         // Starting says "I hold these parcels", so it leaves out any that came after the tap.
         const held = new Set(seen.shipments.map((stop) => stop.id));
         const { run, shipments } = today(seen.run.id);
         const action = startAction(
           run,
           shipments.filter((stop) => held.has(stop.id)),
-          tap,
+          tapNow(fix),
         );
         if (action.events?.length) submit(action);
+        if (needsOrdering(run, shipments)) {
+          void oneAtATime("optimizing", NOT_ORDERED, () => orderRoute(fix));
+        }
       }),
 
     optimize: () =>
-      oneAtATime("optimizing", "Could not order the route", async () => {
-        const seen = today();
-        const position = (await freshFix()) ?? (await lastKnownPosition()) ?? seen.branch;
-        const open = seen.shipments.filter(isOpen).map(routeStop);
-        const best = await serverOrder(position, open);
-        const { run, shipments } = today(seen.run.id);
-        const stopOrder = withOpenOrder(shipments, best ?? nearestNeighbourOrder(position, open));
-        submit(orderAction(run, { stopOrder, approximate: !best }, tapNow()));
+      oneAtATime("optimizing", NOT_ORDERED, async () => {
+        const best = await orderRoute(await freshFix());
         if (best) toast("success", "Route optimized");
       }),
 
@@ -132,7 +143,13 @@ export const useRunStore = create<RunState>((set, get) => {
     closeDay: () =>
       attempt("Could not close the day", () => {
         const { run } = today();
-        if (run.status !== "closed") submit(closeAction(run, tapNow()));
+        if (run.status === "closed") return;
+        submit(closeAction(run, tapNow()));
+        // An earlier close that was refused, and its debrief, are now dealt with.
+        const { refusals, dismissRefusal } = useSyncStore.getState();
+        for (const { id, code } of refusals) {
+          if (code === "open_stops" || code === "run_open") dismissRefusal(id);
+        }
       }),
 
     // The draft is kept, so it is still there if the server refuses the close.

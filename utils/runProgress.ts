@@ -1,4 +1,4 @@
-import { isOpen, type ShipmentStatus, type Stop } from "@/domain/run";
+import { isOpen, type Run, type ShipmentStatus, type Stop } from "@/domain/run";
 
 export type Tally = Record<ShipmentStatus, number> & {
   /** Stops still this rider's: all but the released. */
@@ -26,6 +26,13 @@ export function nextStop<T extends Pick<Stop, "status" | "attempt">>(
     if (!next || stop.attempt < next.attempt) next = stop;
   }
   return next;
+}
+
+/** There is a choice of stops, and the saved order leaves one out. */
+export function needsOrdering(run: Pick<Run, "stopOrder">, stops: readonly Stop[]): boolean {
+  const ordered = new Set(run.stopOrder);
+  const open = stops.filter(isOpen);
+  return open.length > 1 && open.some((stop) => !ordered.has(stop.id));
 }
 
 /** A new order for the open stops, after the finished ones, which stay as they were. */

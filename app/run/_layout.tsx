@@ -1,7 +1,7 @@
-import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import RoleGuard from "@/components/RoleGuard";
 import LocationDeniedSheet from "@/components/run/LocationDeniedSheet";
+import ScreenStack from "@/components/ui/ScreenStack";
 import { useDraftUpkeep } from "@/hooks/useDraftUpkeep";
 
 // A stop opened by a reload still has Today's Run behind it.
@@ -11,7 +11,7 @@ function RiderStack(): ReactElement {
   useDraftUpkeep();
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
       <LocationDeniedSheet />
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import Row from "@/components/ui/Row";
 import Sheet from "@/components/ui/Sheet";
@@ -24,13 +25,11 @@ export default function CloseDaySheet({ onClose }: { onClose: () => void }): Rea
 
   if (open.length === 0) {
     return (
-      <Sheet
-        visible
-        title="Close the day?"
-        onClose={onClose}
-        action={{ label: "Close and debrief", onPress: () => void confirm() }}
-      >
+      <Sheet visible title="Close the day?" onClose={onClose}>
         <Text>You cannot deliver or reattempt after this, and location sharing stops.</Text>
+        {/* Not at the bottom, where a double tap would go on to hit Submit debrief. */}
+        <Button label="Close and debrief" onPress={() => void confirm()} />
+        <Button variant="secondary" label="Not yet" onPress={onClose} />
       </Sheet>
     );
   }

@@ -11,6 +11,7 @@ import { formatRupees } from "@/domain/money";
 import type { Run } from "@/domain/run";
 import { useSyncStore } from "@/store/syncStore";
 import { tally } from "@/utils/runProgress";
+import { counted } from "@/utils/words";
 import StrandedProof from "./StrandedProof";
 
 function hours({ startedAt, closedAt }: Run): string {
@@ -35,8 +36,12 @@ export default function DayFigures(): ReactElement | null {
         <Stat label="Delivered" value={delivered} color="positive" />
         <Stat label="Failed" value={failed} color={failed > 0 ? "danger" : "ink"} />
         <Stat label="Pending" value={pending} />
-        {released > 0 && <Stat label="Released" value={released} />}
         <Stat label="Distance" value={`${run.distanceKm.toFixed(1)} km`} />
+        {released > 0 && (
+          <Text variant="caption" color="muted" className="w-full">
+            {counted(released, "stop")} released to another rider
+          </Text>
+        )}
       </Card>
       <Card flush>
         <View className="flex-row flex-wrap gap-x-3 px-4 py-3">

@@ -8,8 +8,7 @@ import { useRunStore } from "@/store/runStore";
 import { attempt } from "@/utils/attempt";
 
 export default function LocationDeniedSheet(): ReactElement {
-  const denied = useRunStore((state) => state.locationDenied);
-  const { dismissLocationDenied: close, start } = useRunStore.getState();
+  const { locationDenied: denied, dismissLocationDenied: close, start } = useRunStore();
   return (
     <Sheet visible={denied} title="Allow location to start" onClose={close}>
       <Text>

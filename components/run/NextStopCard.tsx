@@ -10,7 +10,7 @@ import { goTo } from "@/utils/goTo";
 
 export default function NextStopCard({ stop }: { stop: Stop }): ReactElement {
   const number = useStopNumber(stop.id);
-  const cash = stop.codAmount > 0 ? ` · Collect ${formatRupees(stop.codAmount)}` : "";
+  const cash = stop.codAmount > 0 ? ` · ${formatRupees(stop.codAmount)}` : "";
   return (
     <Pressable
       role="button"
@@ -26,7 +26,7 @@ export default function NextStopCard({ stop }: { stop: Stop }): ReactElement {
         <Text variant="caption" color="onAccent" numberOfLines={1}>
           Next stop{cash}
         </Text>
-        <Text variant="strong" color="onAccent" numberOfLines={1} className="-mt-0.5">
+        <Text variant="strong" color="onAccent" numberOfLines={1} className="-my-0.5 leading-7">
           {stop.customerName}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import { cashFigures } from "@/domain/cash";
 import { formatRupees } from "@/domain/money";
 import type { RunSnapshot } from "@/domain/run";
 import { tally } from "@/utils/runProgress";
+import ProgressBar from "./ProgressBar";
 
 export default function RunFigures({ snapshot }: { snapshot: RunSnapshot }): ReactElement {
   const { own, delivered, failed, pending } = tally(snapshot.shipments);
@@ -18,11 +19,7 @@ export default function RunFigures({ snapshot }: { snapshot: RunSnapshot }): Rea
         <Stat label="Pending" value={pending} />
         <Stat label="Cash on hand" value={formatRupees(onHand)} />
       </View>
-      <View aria-hidden className="h-1.5 flex-row overflow-hidden rounded-full bg-sunken">
-        <View className="bg-positive" style={{ flexGrow: delivered }} />
-        <View className="bg-danger" style={{ flexGrow: failed }} />
-        <View style={{ flexGrow: pending }} />
-      </View>
+      <ProgressBar delivered={delivered} failed={failed} pending={pending} />
     </Card>
   );
 }

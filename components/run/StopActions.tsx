@@ -1,5 +1,5 @@
-import Check from "lucide-react-native/icons/check";
 import MapPin from "lucide-react-native/icons/map-pin";
+import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import Navigation from "lucide-react-native/icons/navigation";
 import Phone from "lucide-react-native/icons/phone";
 import { useState, type ReactElement } from "react";
@@ -21,23 +21,25 @@ import { classes } from "@/utils/classes";
 interface TileProps {
   icon: Glyph;
   label: string;
+  spoken?: string;
   /** Without it the tile shows something already done. */
   onPress?: () => void;
 }
 
-function Tile({ icon, label, onPress }: TileProps): ReactElement {
+function Tile({ icon, label, spoken, onPress }: TileProps): ReactElement {
   return (
     <Pressable
       role="button"
+      aria-label={spoken ?? label}
       disabled={!onPress}
       onPress={onPress}
       className={classes(
-        "min-h-14 grow items-center justify-center rounded-xl border px-2 py-1 active:opacity-70",
+        "min-h-14 grow basis-20 items-center justify-center rounded-xl border p-1 active:opacity-70",
         onPress ? "border-outline bg-surface" : "border-positive-soft bg-positive-soft",
       )}
     >
       <Icon icon={icon} color={onPress ? "accent" : "positive"} />
-      <Text variant="label" color={onPress ? "ink" : "positive"}>
+      <Text variant="label" color={onPress ? "ink" : "positive"} className="text-center">
         {label}
       </Text>
     </Pressable>
@@ -58,7 +60,7 @@ export default function StopActions({ stop }: { stop: Stop }): ReactElement {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="mt-1 flex-row flex-wrap gap-2">
       {phone ? (
         <Tile
           icon={Phone}
@@ -73,7 +75,11 @@ export default function StopActions({ stop }: { stop: Stop }): ReactElement {
       />
       {stop.status === "out_for_delivery" &&
         (arrivedAt ? (
-          <Tile icon={Check} label={`Arrived ${indiaClockTime(arrivedAt)}`} />
+          <Tile
+            icon={MapPinCheck}
+            label={indiaClockTime(arrivedAt)}
+            spoken={`Arrived at ${indiaClockTime(arrivedAt)}`}
+          />
         ) : (
           <Tile icon={MapPin} label="Arrived" onPress={() => markArrived(stop)} />
         ))}

@@ -11,9 +11,9 @@ const PADDING = { paddingHorizontal: 16, paddingBottom: 8 };
 // Otherwise the list would chase the top row to wherever Optimize moved it.
 const STAY_PUT = { disabled: true };
 const keyOf = (stop: Stop): string => stop.id;
-const renderStop: ListRenderItem<Stop> = ({ item, index }) => (
+const renderStop: ListRenderItem<Stop> = ({ item }) => (
   <View className="pb-2">
-    <StopRow stop={item} number={index + 1} />
+    <StopRow stop={item} />
   </View>
 );
 

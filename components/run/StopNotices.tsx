@@ -13,7 +13,7 @@ export default function StopNotices({ stop }: { stop: Stop }): ReactElement | nu
       <Notice
         tone="warning"
         title="May already be delivered"
-        message="Another rider's proof is under review. Call the customer before you go or take cash."
+        message="A proof of delivery for it is under review. Call the customer before you go or take cash."
       />
     );
   }

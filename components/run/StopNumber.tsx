@@ -16,7 +16,7 @@ export default function StopNumber({ number, open }: StopNumberProps): ReactElem
         open ? "bg-ink" : "bg-sunken",
       )}
     >
-      <Text testID="stop-number" variant="number" className={open ? "text-canvas" : "text-muted"}>
+      <Text testID="stop-number" variant="number" color={open ? "canvas" : "muted"}>
         {number}
       </Text>
     </View>

@@ -6,18 +6,16 @@ import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
 import { formatRupees } from "@/domain/money";
 import { isOpen, type Stop } from "@/domain/run";
+import { useStopNumber } from "@/hooks/useRun";
 import { goTo } from "@/utils/goTo";
 import PriorityBadge from "./PriorityBadge";
 import StatusBadge from "./StatusBadge";
 import StopNumber from "./StopNumber";
 import StopSyncBadge from "./StopSyncBadge";
 
-interface StopRowProps {
-  stop: Stop;
-  number: number;
-}
-
-function StopRow({ stop, number }: StopRowProps): ReactElement {
+function StopRow({ stop }: { stop: Stop }): ReactElement {
+  // Not the list's index: FlashList moves a row without drawing it again.
+  const number = useStopNumber(stop.id);
   const open = isOpen(stop);
   return (
     <Card
@@ -33,7 +31,7 @@ function StopRow({ stop, number }: StopRowProps): ReactElement {
               variant="strong"
               color={open ? "ink" : "muted"}
               numberOfLines={1}
-              className="flex-1"
+              className="-my-0.5 flex-1 leading-7"
             >
               {stop.customerName}
             </Text>

@@ -31,7 +31,7 @@ function TimelineRow({ stop }: { stop: FinishedStop }): ReactElement {
       </View>
       <View className="flex-1 pb-3">
         <View className="flex-row gap-2">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+          <Text variant="strong" numberOfLines={1} className="-my-0.5 flex-1 leading-7">
             {stop.customerName}
           </Text>
           <Text variant="number" color="muted">

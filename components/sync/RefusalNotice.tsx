@@ -8,7 +8,7 @@ import { attempt } from "@/utils/attempt";
 
 export default function RefusalNotice({ refusal }: { refusal: Refusal }): ReactElement {
   const [asking, setAsking] = useState(false);
-  const { dismissRefusal, retryRefusal, discardProof } = useSyncStore.getState();
+  const { dismissRefusal, retryRefusal, discardProof } = useSyncStore();
   const dismiss = (): void =>
     void attempt("Could not dismiss it", () => dismissRefusal(refusal.id));
   const discard = (): void => void attempt("Could not delete it", () => discardProof(refusal.id));
@@ -34,7 +34,12 @@ export default function RefusalNotice({ refusal }: { refusal: Refusal }): ReactE
           )}
         </>
       ) : (
-        <Button size="compact" variant="secondary" label="Dismiss" onPress={dismiss} />
+        <>
+          {refusal.kind === "outcome" && (
+            <Text variant="caption">Any proof and cash you recorded are kept for your branch.</Text>
+          )}
+          <Button size="compact" variant="secondary" label="Dismiss" onPress={dismiss} />
+        </>
       )}
     </Notice>
   );

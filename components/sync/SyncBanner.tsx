@@ -35,7 +35,10 @@ export default function SyncBanner(): ReactElement {
   const offline = useSyncStore((sync) => sync.link === "offline");
   const waiting = useSyncStore((sync) => sync.waiting.length);
   const refused = useSyncStore((sync) => sync.refusals.length);
-  const latestRefusal = useSyncStore((sync) => sync.refusals.at(-1)?.message);
+  // A debrief refused for an open run only follows from the refused close, which names the stop.
+  const latestRefusal = useSyncStore(
+    (sync) => sync.refusals.filter(({ code }) => code !== "run_open").at(-1)?.message,
+  );
   const backlog = useBacklog();
   const [open, setOpen] = useState(false);
 

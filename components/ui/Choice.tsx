@@ -44,13 +44,14 @@ export default function Choice({
       className={classes(
         "min-h-12 flex-row items-center gap-3 rounded-xl border px-3 py-2 active:opacity-70",
         chip ? "grow justify-center border-outline" : "border-line",
-        checked ? ["border-accent", chip ? "bg-accent" : "bg-accent-soft"] : "bg-surface",
+        // A chosen chip is ink, so that only the screen's main action is solid teal.
+        !checked ? "bg-surface" : chip ? "border-ink bg-ink" : "border-accent bg-accent-soft",
         className,
       )}
     >
       {!chip && <Icon icon={MARKS[kind][checked ? 1 : 0]} color={checked ? "accent" : "outline"} />}
       <View className={chip ? "shrink" : "flex-1"}>
-        <Text variant="strong" color={chip && checked ? "onAccent" : disabled ? "muted" : "ink"}>
+        <Text variant="strong" color={chip && checked ? "canvas" : disabled ? "muted" : "ink"}>
           {label}
         </Text>
         {detail && !chip ? (

@@ -57,7 +57,7 @@ export default function Screen({
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
       >
         <View
-          className={classes("min-h-14 flex-row items-center py-1 pr-1", back ? "pl-1" : "pl-4")}
+          className={classes("min-h-16 flex-row items-center py-1 pr-1", back ? "pl-1" : "pl-4")}
         >
           {back && (
             <IconButton

@@ -21,6 +21,7 @@ const look = cva("", {
     },
     color: {
       ink: "text-ink",
+      canvas: "text-canvas",
       muted: "text-muted",
       accent: "text-accent",
       onAccent: "text-on-accent",

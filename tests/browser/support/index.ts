@@ -1,3 +1,4 @@
 export { expect, test } from "./fixtures";
-export { expectAccessible, inspect, screenshots, useLargeText } from "./looks";
+export { expectAccessible, inspect, screenshots, settle, useLargeText } from "./looks";
 export * from "./steps";
+export { storedProof } from "./stored";

@@ -2,13 +2,20 @@ import { join } from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
+/** Lets React catch up: icons take their colour from a render that follows a change of theme. */
+export function settle(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise((done) =>
+        requestAnimationFrame(() => requestIdleCallback(done, { timeout: 300 })),
+      ),
+  );
+}
+
 async function inBothSchemes(page: Page, look: (scheme: string) => Promise<unknown>) {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
-    // Icons take their colour from a render, a frame or two after the stylesheet.
-    await page.evaluate(
-      () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
-    );
+    await settle(page);
     await look(colorScheme);
   }
 }

@@ -40,6 +40,8 @@ export async function signIn(page: Page, person: { mobile: string }, password = 
 export async function startRun(page: Page) {
   await button(page, "Start run").click();
   await expect(button(page, /Next stop/)).toBeVisible();
+  // Starting also puts the stops in order.
+  await expect(button(page, "Optimize route")).toBeEnabled();
 }
 
 /** From Today's Run. */

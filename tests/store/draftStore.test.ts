@@ -1,0 +1,84 @@
+import { beforeEach, expect, it, vi } from "vitest";
+import { arrivalTime, useDraftStore } from "@/store/draftStore";
+import { useSessionStore } from "@/store/sessionStore";
+import { stop } from "@/tests/utils/stops";
+import { blankDraft, draftProblems } from "@/utils/outcomeDraft";
+
+const { shelves, reported } = vi.hoisted(() => ({ shelves: new Map(), reported: [] }));
+
+vi.mock("@/lib/report", () => ({ reportError: (error) => reported.push(error) }));
+vi.mock("@/lib/shelf", () => ({
+  openShelf(id) {
+    const held = shelves.get(id) ?? shelves.set(id, new Map()).get(id);
+    return {
+      get: (key) => held.get(key),
+      set: (key, value) => held.set(key, value),
+      remove: (key) => held.delete(key),
+      keys: () => [...held.keys()],
+    };
+  },
+}));
+vi.mock("@/store/sessionStore", async () => ({
+  useSessionStore: (await import("zustand")).create(() => ({ status: "signedOut", user: null })),
+}));
+
+const drafts = useDraftStore.getState;
+const signInAs = (id) => useSessionStore.setState({ status: "signedIn", user: { id } });
+
+beforeEach(() => {
+  useSessionStore.setState({ status: "signedOut", user: null });
+  shelves.clear();
+  reported.length = 0;
+});
+
+it("opens drafts as the first release stored them, and reports a damaged one", () => {
+  const outcome = `{"stop":{"id":"s1","runId":"monday","attempt":1,"codAmount":450},"outcome":"delivered",
+    "receiverName":"Meera","relation":"Self","strokes":[[[0,0],[90,40]]],"photos":["a.jpg"],"failPhotos":[],
+    "cashTyped":"450","reason":null,"reattempt":false,"note":""}`;
+  const stored = {
+    "outcomes/s2": '{"stop":',
+    "outcomes/s1": outcome,
+    "arrivals/s1": '{"runId":"monday","attempt":1,"at":"2027-01-04T05:00:00.000Z"}',
+    "debriefs/monday": '{"returned":{"s3":false},"issues":"Rain"}',
+  };
+  shelves.set("drafts-asha", new Map(Object.entries(stored)));
+  signInAs("asha");
+
+  expect(draftProblems(drafts().outcomes.s1)).toEqual({});
+  expect(arrivalTime(drafts(), stop("s1"))).toBe("2027-01-04T05:00:00.000Z");
+  expect(drafts().debriefs.monday).toEqual({ returned: { s3: false }, issues: "Rain" });
+  expect(reported).toHaveLength(1);
+});
+
+it("keeps an arrival for one user and one attempt", () => {
+  signInAs("asha");
+  drafts().markArrived(stop("s1"));
+  signInAs("bala");
+  expect(arrivalTime(drafts(), stop("s1"))).toBeNull();
+  signInAs("asha");
+  expect(arrivalTime(drafts(), stop("s1"))).not.toBeNull();
+  expect(arrivalTime(drafts(), stop("s1", { attempt: 2 }))).toBeNull();
+});
+
+it("on a new run, drops old drafts but never unsaved proof or cash", () => {
+  signInAs("asha");
+  const begin = (from, change = {}) =>
+    drafts().put("outcomes", from.id, { ...blankDraft(from), ...change });
+  const today = { runId: "tuesday" };
+  begin(stop("untouched"));
+  begin(stop("photo"), { photos: ["a.jpg"] });
+  begin(stop("cash"), { cashTyped: "450" });
+  begin(stop("current", today));
+  begin(stop("saved", today), { photos: ["b.jpg"] });
+  drafts().put("debriefs", "monday", { returned: {}, issues: "Rain" });
+
+  const shipments = [stop("current", today), stop("saved", { ...today, status: "delivered" })];
+  drafts().prune({ run: { id: "tuesday" }, shipments });
+
+  expect([...shelves.get("drafts-asha").keys()]).toEqual([
+    "outcomes/photo",
+    "outcomes/cash",
+    "outcomes/current",
+  ]);
+  expect([...shelves.get("drafts-asha").values()].join()).not.toContain("9876501234");
+});
