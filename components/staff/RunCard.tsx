@@ -8,7 +8,7 @@ import { formatRupees } from "@/domain/money";
 import { dayLabel } from "@/utils/dates";
 import { staffGoTo } from "@/utils/staffGoTo";
 import { agoLabel } from "@/utils/staffWords";
-import ProgressBar from "./ProgressBar";
+import ProgressBar from "@/components/run/ProgressBar";
 import RunBadges from "./RunBadges";
 
 interface RunCardProps {
@@ -42,19 +42,23 @@ export default function RunCard({ name, run, live }: RunCardProps): ReactElement
       onPress={run ? () => staffGoTo.run(run.id) : undefined}
     >
       <View className="flex-row gap-3">
-        <Text variant="strong" numberOfLines={2} className="flex-1">
+        <Text variant="strong" numberOfLines={2} className="min-w-0 flex-1">
           {name}
         </Text>
         {run && (
           <Text variant="number" color={run.cash.onHand > 0 ? "ink" : "muted"}>
             {formatRupees(run.cash.onHand)}
+            <Text variant="caption" color="muted">
+              {" "}
+              cash
+            </Text>
           </Text>
         )}
       </View>
-      <RunBadges run={run} live={live} />
+      {(run || live?.rider.status === "suspended") && <RunBadges run={run} live={live} />}
       {run && <ProgressBar delivered={run.delivered} failed={run.failed} pending={run.open} />}
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        {run && <Text variant="caption">{progressText(run)}</Text>}
+        <Text variant="caption">{run ? progressText(run) : "No run today"}</Text>
         <Text variant="caption" color="muted">
           {footnotes.filter(Boolean).join(" · ")}
         </Text>
