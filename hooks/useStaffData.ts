@@ -10,6 +10,8 @@ import { useStaffStore, type StaffKind } from "@/store/staffStore";
 import { useSyncStore } from "@/store/syncStore";
 import { useNow } from "./useNow";
 
+const UPLOAD_POLL_MS = 3000;
+
 export type LiveRead<Data> = Read<Data> & { retry(): void };
 
 /** `source` must keep its identity between renders. */
@@ -47,11 +49,25 @@ export function useRunDetail(): LiveRead<RunDetail> & { runId: string } {
   return { ...read, runId };
 }
 
-/** The decisions on a run that its loaded detail does not show yet. */
-export function usePending(runId: string, kind?: StaffKind): readonly WaitingAction[] {
-  const waiting = useSyncStore(
+/** A file's upload makes no feed entry, so a screen that shows the gap asks again until it is filled. */
+export function useReloadWhile(missing: boolean): void {
+  const { id: runId } = useLocalSearchParams<{ id: string }>();
+  useEffect(() => {
+    if (!missing) return undefined;
+    const timer = setInterval(() => void reload(runSource(runId).path), UPLOAD_POLL_MS);
+    return () => clearInterval(timer);
+  }, [missing, runId]);
+}
+
+export function useWaiting(runId: string): readonly WaitingAction[] {
+  return useSyncStore(
     useShallow((sync) => sync.waiting.filter((action) => action.subject === runId)),
   );
+}
+
+/** The decisions on a run that its loaded detail does not show yet. */
+export function usePending(runId: string, kind?: StaffKind): readonly WaitingAction[] {
+  const waiting = useWaiting(runId);
   const { answered } = useStaffReads(({ reads }) => reads[runSource(runId).path] ?? UNREAD);
   return useMemo(() => {
     const once = new Map([...answered, ...waiting].map((action) => [action.id, action]));

@@ -29,12 +29,19 @@ function DebriefReview({ detail }: OfRun): ReactElement {
         }
       : null;
 
+  // The proof comes last, so on a small phone it is out of sight.
+  const undecided = debrief && run.openClaims > 0 && (
+    <Text variant="label" color="warning" className="text-center">
+      {counted(run.openClaims, "proof")} still to accept or dismiss
+    </Text>
+  );
+
   return (
     <RunScreen
       detail={detail}
       title="Debrief Review"
       action={action}
-      footer={debrief?.reviewed && <Notice tone="positive" title="Debrief reviewed" />}
+      footer={debrief?.reviewed ? <Notice tone="positive" title="Debrief reviewed" /> : undecided}
     >
       <RunNotices runId={run.id} kinds={["debrief-review", "claim"]} />
       {debrief && (

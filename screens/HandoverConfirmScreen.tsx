@@ -30,14 +30,9 @@ function HandoverConfirm({ detail }: OfRun): ReactElement {
           message="Cash can be handed over once every stop has an outcome or is reassigned."
         />
       )}
-      {handover ? (
-        <HandoverResult handover={handover} expectedNow={run.cash.expected} />
-      ) : (
-        <CashFigures
-          showCounted
-          {...run.cash}
-          counted={pending ? Number(pending.record?.body.counted) : null}
-        />
+      {handover && <HandoverResult handover={handover} expectedNow={run.cash.expected} />}
+      {!handover && pending && (
+        <CashFigures showCounted {...run.cash} counted={Number(pending.record?.body.counted)} />
       )}
       <CashShipments detail={detail} />
     </RunScreen>

@@ -1,6 +1,6 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import PriorityBadge from "@/components/run/PriorityBadge";
 import CardList from "@/components/staff/CardList";
 import LastHeardNotice from "@/components/staff/LastHeardNotice";
 import MoveSheet from "@/components/staff/MoveSheet";
@@ -8,8 +8,10 @@ import RunNotices from "@/components/staff/RunNotices";
 import RunScreen from "@/components/staff/RunScreen";
 import WithRun, { type OfRun } from "@/components/staff/WithRun";
 import Choice from "@/components/ui/Choice";
+import Icon from "@/components/ui/Icon";
 import Notice from "@/components/ui/Notice";
 import StateView from "@/components/ui/StateView";
+import { PRIORITY_LABELS } from "@/constants/labels";
 import { formatRupees } from "@/domain/money";
 import { isOpen } from "@/domain/run";
 import type { StaffStop } from "@/domain/staff";
@@ -19,13 +21,18 @@ import { counted } from "@/utils/words";
 
 const MOST_NAMED = 3;
 
-function describe({ awb, codAmount, address, mayBeDelivered }: StaffStop): string {
+function describe({ awb, priority, codAmount, address, mayBeDelivered }: StaffStop): string {
   const facts = [
+    priority !== "normal" && PRIORITY_LABELS[priority],
     awb,
     codAmount > 0 && formatRupees(codAmount),
+  ];
+  const lines = [
+    facts.filter(Boolean).join(" · "),
+    address,
     mayBeDelivered && "May already be delivered",
   ];
-  return `${facts.filter(Boolean).join(" · ")}\n${address}`;
+  return lines.filter(Boolean).join("\n");
 }
 
 function Reassign({ detail }: OfRun): ReactElement {
@@ -40,6 +47,9 @@ function Reassign({ detail }: OfRun): ReactElement {
   const chosen = open.map((stop) => stop.id).filter((id) => picked.has(id));
   const lost = stops.flatMap((stop) => (picked.has(stop.id) && moveProblem(stop)) || []);
   const all = chosen.length === open.length;
+
+  // The sheet closes if every picked stop is lost, and the next pick must not bring it back.
+  if (asking && chosen.length === 0) setAsking(false);
 
   function toggle(id: string): void {
     const next = new Set(picked);
@@ -76,7 +86,7 @@ function Reassign({ detail }: OfRun): ReactElement {
           <Choice
             label={item.customerName}
             detail={describe(item)}
-            trailing={item.priority !== "normal" && <PriorityBadge priority={item.priority} />}
+            trailing={item.mayBeDelivered && <Icon icon={TriangleAlert} color="warning" />}
             checked={picked.has(item.id)}
             onPress={() => toggle(item.id)}
           />
@@ -102,7 +112,7 @@ function Reassign({ detail }: OfRun): ReactElement {
           />
         }
       />
-      {asking && chosen.length > 0 && (
+      {asking && (
         <MoveSheet detail={detail} shipmentIds={chosen} onClose={() => setAsking(false)} />
       )}
     </RunScreen>

@@ -6,6 +6,9 @@ import { cashVariance } from "@/domain/cash";
 import { formatRupees } from "@/domain/money";
 import { signedRupees } from "@/utils/staffWords";
 
+// Two to a line, unless an amount needs more.
+const CELL = "min-w-[47%]";
+
 interface CashFiguresProps {
   expected: number;
   underReview: number;
@@ -25,13 +28,21 @@ export default function CashFigures({
   const verdict = variance === 0 ? "positive" : "danger";
   return (
     <Card className="p-3">
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
-        <Stat label="Expected" value={formatRupees(expected)} />
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+        <Stat className={CELL} label="Expected" value={formatRupees(expected)} />
         {underReview > 0 && (
-          <Stat label="Under review" color="warning" value={formatRupees(underReview)} />
+          <Stat
+            className={CELL}
+            label="Under review"
+            color="warning"
+            value={formatRupees(underReview)}
+          />
         )}
-        {showCounted && counted !== null && <Stat label="Counted" value={formatRupees(counted)} />}
+        {showCounted && counted !== null && (
+          <Stat className={CELL} label="Counted" value={formatRupees(counted)} />
+        )}
         <Stat
+          className={CELL}
           label="Variance"
           color={variance === null ? "muted" : verdict}
           value={variance === null ? "–" : signedRupees(variance)}

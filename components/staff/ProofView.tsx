@@ -4,11 +4,19 @@ import Notice from "@/components/ui/Notice";
 import Text from "@/components/ui/Text";
 import { formatRupees } from "@/domain/money";
 import type { Pod } from "@/domain/proof";
+import { useReloadWhile } from "@/hooks/useStaffData";
 import { momentLabel } from "@/utils/staffWords";
 import { counted } from "@/utils/words";
 import ServerPhoto from "./ServerPhoto";
 
+function missingFiles({ signatureRef, photoCount, photoRefs }: Pod): string[] {
+  const photos = photoCount - photoRefs.length;
+  return [signatureRef ? [] : "the signature", photos > 0 ? counted(photos, "photo") : []].flat();
+}
+
 export default function ProofView({ pod }: { pod: Pod | null }): ReactElement {
+  const missing = pod ? missingFiles(pod) : [];
+  useReloadWhile(missing.length > 0);
   if (!pod)
     return (
       <Notice
@@ -16,11 +24,6 @@ export default function ProofView({ pod }: { pod: Pod | null }): ReactElement {
         message="It appears here once the rider's phone has sent it."
       />
     );
-  const photosLeft = pod.photoCount - pod.photoRefs.length;
-  const missing = [
-    !pod.signatureRef && "the signature",
-    photosLeft > 0 && counted(photosLeft, "photo"),
-  ].filter(Boolean);
   const place = pod.locationMissing
     ? "Location missing"
     : `At ${pod.lat?.toFixed(5)}, ${pod.lng?.toFixed(5)}`;

@@ -32,11 +32,7 @@ export default function RunBadges({ run, live }: RunBadgesProps): ReactElement {
   const current = live && live.rider.run?.id === run?.id;
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-1">
-      {run ? (
-        <Badge plain label={RUN_STATUS_LABELS[run.status]} {...RUN_LOOKS[run.status]} />
-      ) : (
-        <Badge plain label="No run today" />
-      )}
+      {run && <Badge plain label={RUN_STATUS_LABELS[run.status]} {...RUN_LOOKS[run.status]} />}
       {live?.rider.status === "suspended" && <Badge tone="danger" icon={Ban} label="Suspended" />}
       {current && isAbsent(live.rider, live.now) && (
         <Badge tone="danger" icon={UserX} label="Absent" />

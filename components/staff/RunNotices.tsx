@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
 import RefusalNotice from "@/components/sync/RefusalNotice";
 import Notice from "@/components/ui/Notice";
-import { usePending } from "@/hooks/useStaffData";
+import { useWaiting } from "@/hooks/useStaffData";
 import { reload, useStaffReads } from "@/store/staffReads";
 import { runSource } from "@/store/staffSources";
 import type { StaffKind } from "@/store/staffStore";
@@ -20,7 +20,7 @@ interface RunNoticesProps {
 export default function RunNotices({ runId, kinds }: RunNoticesProps): ReactElement {
   const { path } = runSource(runId);
   const error = useStaffReads(({ reads }) => reads[path]?.error ?? null);
-  const pending = usePending(runId);
+  const waiting = useWaiting(runId);
   const refusals = useSyncStore(
     useShallow((sync) => sync.refusals.filter(({ subject }) => subject === runId)),
   );
@@ -32,7 +32,7 @@ export default function RunNotices({ runId, kinds }: RunNoticesProps): ReactElem
       {refusals.filter(wanted).map((refusal) => (
         <RefusalNotice key={refusal.id} refusal={refusal} />
       ))}
-      {pending.filter(wanted).map(({ id, label }) => (
+      {waiting.filter(wanted).map(({ id, label }) => (
         <Notice key={id} icon={CloudUpload} title="Waiting for the server" message={label} />
       ))}
     </>

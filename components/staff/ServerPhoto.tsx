@@ -28,7 +28,7 @@ export default function ServerPhoto({ fileRef, label, wide }: ServerPhotoProps):
         onPress={failed ? retry : () => setOpen(true)}
         className={classes(
           "overflow-hidden rounded-lg border border-line bg-sunken active:opacity-70",
-          wide ? "aspect-[5/2] w-full" : "aspect-square w-[31%]",
+          wide ? "aspect-[20/11] w-full" : "aspect-square w-[31%]",
         )}
       >
         {source ? (
