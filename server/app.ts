@@ -13,6 +13,7 @@ import { guardRoutes, type App } from "@/server/http/access";
 import { errorAnswerer } from "@/server/http/errors";
 import { serveWebApp } from "@/server/http/web";
 import { operatorRoutes } from "@/server/operator/routes";
+import { onboardingRoutes } from "@/server/onboarding/routes";
 import { proofRoutes } from "@/server/proof/routes";
 import type { Rates } from "@/server/rates";
 import { routingRoutes } from "@/server/routing/routes";
@@ -70,6 +71,7 @@ export async function buildApp(
   routingRoutes(app);
   await operatorRoutes(app, context);
   await proofRoutes(app, context);
+  await onboardingRoutes(app, context);
   await serveWebApp(app, options.webDir);
   return app;
 }

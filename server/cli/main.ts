@@ -6,6 +6,7 @@ import { PACKAGE_ROOT } from "@/server/util/paths";
 import { addBranchCommands } from "./branch";
 import { addDemoCommand } from "./demo";
 import { addImportCommand } from "./import";
+import { addLessonsCommands } from "./lessons";
 import { addServeCommand } from "./serve";
 import { addTailCommand } from "./tail";
 import { warn } from "./terminal";
@@ -21,6 +22,7 @@ addDemoCommand(program);
 addImportCommand(program);
 addBranchCommands(program);
 addUserCommands(program);
+addLessonsCommands(program);
 addTailCommand(program);
 
 function explain(error: NodeJS.ErrnoException & { port?: number }): string {

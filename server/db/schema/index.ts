@@ -1,5 +1,6 @@
 export * from "./accounts";
 export * from "./events";
+export * from "./onboarding";
 export * from "./proof";
 export * from "./runs";
 export * from "./staff";

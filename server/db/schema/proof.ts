@@ -17,18 +17,22 @@ import { instant, rupees } from "./columns";
 import { runs, shipments } from "./runs";
 
 /** The bytes are in the files folder, named by `sha256`. */
-export const files = pgTable("files", {
-  ref: uuid().primaryKey().defaultRandom(),
-  ownerId: uuid()
-    .notNull()
-    .references(() => users.id),
-  /** Whose staff may open it; null follows the owner's present branch. */
-  branchId: uuid().references(() => branches.id),
-  sha256: text().notNull(),
-  contentType: text().notNull(),
-  size: integer().notNull(),
-  receivedAt: instant().notNull(),
-});
+export const files = pgTable(
+  "files",
+  {
+    ref: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Whose staff may open it; null follows the owner's present branch. */
+    branchId: uuid().references(() => branches.id),
+    sha256: text().notNull(),
+    contentType: text().notNull(),
+    size: integer().notNull(),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId)],
+);
 
 export const pods = pgTable(
   "pods",

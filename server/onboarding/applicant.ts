@@ -1,0 +1,73 @@
+import { and, count, eq } from "drizzle-orm";
+import { indiaDate } from "@/domain/indiaTime";
+import { isWithStaff, missingForSubmission, type Application } from "@/domain/onboarding";
+import { detailsProblems, sameDetails, type PersonalDetails } from "@/domain/onboardingDetails";
+import type { Db } from "@/server/db/database";
+import { branches, documents, receipts, users } from "@/server/db/schema";
+import { HttpError } from "@/server/http/errors";
+import type { Ledger } from "@/server/ledger/ledger";
+import { lockApplication, reviseApplication } from "./applications";
+
+// Anyone can register, and each write keeps a receipt. A real application takes a few dozen.
+export const MOST_WRITES = 500;
+
+export async function lockForApplicant(tx: Db, userId: string): Promise<Application> {
+  const application = await lockApplication(tx, userId);
+  const [made] = await tx
+    .select({ writes: count() })
+    .from(receipts)
+    .where(eq(receipts.userId, userId));
+  if (made!.writes > MOST_WRITES) {
+    const message = "This application has been changed too many times. Speak to your branch.";
+    throw new HttpError(409, "too_many_changes", message);
+  }
+  return application;
+}
+
+/**
+ * Staff check documents against the details. So new details undo those approvals, and take a
+ * submitted application back to be submitted again.
+ */
+export async function saveDetails(
+  { tx, now }: Ledger,
+  userId: string,
+  details: PersonalDetails,
+): Promise<Application> {
+  const problems = detailsProblems(details, indiaDate(now));
+  const [branch] = await tx.select().from(branches).where(eq(branches.id, details.branchId));
+  if (!branch) problems.branchId = "That branch does not exist.";
+  const named = Object.entries(problems).map(([field, problem]) => `${field}: ${problem}`);
+  if (named.length > 0) throw new HttpError(400, "invalid", named.join("; "));
+
+  const application = await lockForApplicant(tx, userId);
+  if (sameDetails(application.details, details)) return application;
+  const { name, branchId, vehicle } = details;
+  await tx.update(users).set({ name, branchId, vehicle }).where(eq(users.id, userId));
+  await tx
+    .update(documents)
+    .set({ status: "uploaded", decidedBy: null })
+    .where(and(eq(documents.applicationId, application.id), eq(documents.status, "approved")));
+  // A rejection was one branch's, and the next branch should not find it in its list.
+  const withdrawn = isWithStaff(application.status) || branchId !== application.details?.branchId;
+  return reviseApplication(tx, application, {
+    details,
+    ...(withdrawn && { status: "draft", rejectReason: null }),
+  });
+}
+
+export async function submitApplication({ tx, now }: Ledger, userId: string): Promise<Application> {
+  const application = await lockForApplicant(tx, userId);
+  if (isWithStaff(application.status)) return application;
+  const missing = missingForSubmission(application);
+  if (missing.length > 0) {
+    throw new HttpError(409, "incomplete", `Still to do: ${missing.join("; ")}.`, { missing });
+  }
+  return reviseApplication(tx, application, {
+    status: "submitted",
+    submittedAt: now,
+    submission: application.submission + 1,
+    rejectReason: null,
+    decidedBy: null,
+    decidedAt: null,
+  });
+}
