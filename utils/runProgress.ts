@@ -28,6 +28,16 @@ export function nextStop<T extends Pick<Stop, "status" | "attempt">>(
   return next;
 }
 
+const FEWEST_FOLDED = 5;
+
+/** Leaves out the finished stops before the one just done. An open stop is never left out. */
+export function withoutEarlier(stops: readonly Stop[]): readonly Stop[] {
+  const next = nextStop(stops);
+  const last = (next ? stops.indexOf(next) : stops.findIndex(isOpen)) - 1;
+  const rest = stops.filter((stop, index) => index >= last || isOpen(stop));
+  return stops.length - rest.length >= FEWEST_FOLDED ? rest : stops;
+}
+
 /** There is a choice of stops, and the saved order leaves one out. */
 export function needsOrdering(run: Pick<Run, "stopOrder">, stops: readonly Stop[]): boolean {
   const ordered = new Set(run.stopOrder);

@@ -7,6 +7,7 @@ import Text from "@/components/ui/Text";
 import { isOpen } from "@/domain/run";
 import { useRunStore } from "@/store/runStore";
 import { useSyncStore } from "@/store/syncStore";
+import LocationOffNotice from "./LocationOffNotice";
 import RunFigures from "./RunFigures";
 import StrandedProof from "./StrandedProof";
 
@@ -20,6 +21,7 @@ export default function RunHeader(): ReactElement | null {
   return (
     <View className="gap-2 pt-2">
       <StrandedProof />
+      {run.status === "started" && <LocationOffNotice />}
       {run.debriefed && (
         <Notice
           tone="positive"
@@ -28,7 +30,7 @@ export default function RunHeader(): ReactElement | null {
         />
       )}
       <RunFigures snapshot={snapshot} />
-      <View className="-mt-1 min-h-12 flex-row flex-wrap items-center justify-between pb-1">
+      <View className="-mt-1 min-h-12 flex-row flex-wrap content-center items-center justify-between pb-1">
         <View>
           <Text variant="heading" role="heading" aria-level={2}>
             Route

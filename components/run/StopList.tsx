@@ -1,9 +1,13 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import type { ComponentType, ReactElement } from "react";
+import ChevronsDownUp from "lucide-react-native/icons/chevrons-down-up";
+import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
+import { useMemo, useState, type ComponentType, type ReactElement } from "react";
 import { View } from "react-native";
+import Button from "@/components/ui/Button";
 import type { Stop } from "@/domain/run";
 import { useStops } from "@/hooks/useRun";
 import { useRunStore } from "@/store/runStore";
+import { withoutEarlier } from "@/utils/runProgress";
 import StopRow from "./StopRow";
 
 // All fixed, so that FlashList draws a row again only when its own stop changes.
@@ -19,12 +23,30 @@ const renderStop: ListRenderItem<Stop> = ({ item }) => (
 
 export default function StopList({ Header }: { Header: ComponentType }): ReactElement {
   const refresh = useRunStore((state) => state.refresh);
+  const stops = useStops();
+  const ahead = useMemo(() => withoutEarlier(stops), [stops]);
+  const [unfolded, setUnfolded] = useState(false);
+  const earlier = stops.length - ahead.length;
   return (
     <FlashList
-      data={useStops()}
+      data={unfolded ? stops : ahead}
       keyExtractor={keyOf}
       renderItem={renderStop}
-      ListHeaderComponent={Header}
+      ListHeaderComponent={
+        <>
+          <Header />
+          {earlier > 0 && (
+            <Button
+              variant="ghost"
+              size="compact"
+              icon={unfolded ? ChevronsDownUp : ChevronsUpDown}
+              label={`${unfolded ? "Hide" : "Show"} ${earlier} finished stops`}
+              onPress={() => setUnfolded(!unfolded)}
+              className="mb-2 border border-line"
+            />
+          )}
+        </>
+      }
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={STAY_PUT}
       refreshing={false}

@@ -1,6 +1,8 @@
+import { deliver } from "@/tests/support/builders";
 import {
   banner,
   button,
+  deliverStop,
   expect,
   figure,
   heading,
@@ -177,4 +179,43 @@ test("the list keeps its place while a stop is open", async ({ page, server, rid
   await stopRow(page, stop).click();
   await button(page, "Back").click();
   await expect(stopRow(page, stop)).toBeInViewport();
+});
+
+test("in the middle of the day the list opens at the stop just done", async ({
+  page,
+  server,
+  rider,
+}) => {
+  await server.assign(rider, 12);
+  const { shipments } = await server.start(rider);
+  await rider.send(...shipments.slice(0, 8).map((stop) => deliver(stop)));
+  await signIn(page, rider);
+  await expect(stopRow(page, shipments[8])).toBeInViewport();
+  await expect(stopRow(page, shipments[8]).getByTestId("stop-number")).toHaveText("9");
+  await inspect(page, "midday");
+  await button(page, "Show 7 finished stops").click();
+  await expect(stopRow(page, shipments[0])).toBeInViewport();
+});
+
+test("a started run on a phone without location says so, and delivers all the same", async ({
+  page,
+  context,
+  server,
+  rider,
+}) => {
+  await server.assign(rider, 1);
+  const [stop] = (await server.start(rider)).shipments;
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await signIn(page, rider);
+  await expect(shown(page, "Location is off")).toBeVisible();
+  await inspect(page, "location-off");
+  await deliverStop(page, stop);
+  await expect
+    .poll(() => server.query(`select lat from pods where rider_id = '${rider.id}'`))
+    .toEqual([{ lat: null }]);
+
+  await context.grantPermissions(["geolocation"]);
+  await button(page, "Allow location").click();
+  await expect(shown(page, "Location is off")).toBeHidden();
 });

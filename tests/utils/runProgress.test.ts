@@ -1,5 +1,12 @@
 import { expect, it } from "vitest";
-import { needsOrdering, nextStop, tally, timeline, withOpenOrder } from "@/utils/runProgress";
+import {
+  needsOrdering,
+  nextStop,
+  tally,
+  timeline,
+  withOpenOrder,
+  withoutEarlier,
+} from "@/utils/runProgress";
 import { stop } from "./stops";
 
 const STOPS = [
@@ -34,4 +41,17 @@ it("orders again only when an open stop is missing from the saved order", () => 
 
 it("lists finished stops by when they finished", () => {
   expect(timeline(STOPS).map(({ id }) => id)).toEqual(["early", "late"]);
+});
+
+it("folds away a long stretch of finished stops, but not the last one or a reattempt", () => {
+  const done = (count) =>
+    Array.from({ length: count }, (_, n) => stop(`done ${n + 1}`, { status: "delivered" }));
+  const ids = (stops) => withoutEarlier(stops).map(({ id }) => id);
+  expect(ids([stop("again", { attempt: 2 }), ...done(6), stop("next")])).toEqual([
+    "again",
+    "done 6",
+    "next",
+  ]);
+  expect(ids([...done(3), stop("next")])).toHaveLength(4);
+  expect(ids(done(9))).toHaveLength(9);
 });
