@@ -1,0 +1,214 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, it, vi } from "vitest";
+import { useServer } from "./support/branch";
+import { gate, reply, testPhone, until, type TestPhone } from "./support/phone";
+
+const newDay = useServer();
+const uploads = (phone: TestPhone) => phone.network.sent("PUT");
+const hang = () => new Promise<Response>(() => {});
+
+describe("uploads", () => {
+  it("start only when the events and records are through", async () => {
+    const { phone, ids } = await newDay(3);
+    phone.goOffline();
+    for (const id of ids) phone.deliver(id);
+    await until(() => expect(phone.state().waiting[0].lastError).not.toBeNull());
+    phone.network.requests.length = 0;
+    const acks = (phone.network.withheld = [] as any[]);
+    phone.goOnline();
+    await until(() => expect(acks).toHaveLength(3));
+    acks[0].release();
+    phone.clock.advance(1000);
+    expect(phone.network.requests).toEqual([]);
+
+    acks.forEach((ack) => ack.release());
+    await phone.allSent();
+    const writes = phone.network.requests.filter(({ method }) => method !== "GET");
+    expect(writes.map(({ method }) => method).join(" ")).toBe(
+      "POST POST POST PUT PUT PUT PUT PUT PUT",
+    );
+  });
+
+  it("give way to an event that is kept waiting, but not for ever", async () => {
+    const { phone, ids } = await newDay(5);
+    phone.network.intercept = ({ method }) => (method === "PUT" ? hang() : undefined);
+    phone.deliver(ids[0]);
+    const cut: boolean[] = [];
+    for (const [index, id] of ids.slice(1).entries()) {
+      await until(() => expect(uploads(phone)).toHaveLength(index + 1));
+      const acks = (phone.network.withheld = [] as any[]);
+      phone.fail(id);
+      await until(() => expect(acks).toHaveLength(1));
+      phone.clock.advance(500);
+      cut.push(uploads(phone)[index].signal.aborted);
+      acks[0].release();
+    }
+    expect(cut).toEqual([true, true, true, false]);
+    expect(phone.state().waiting).toMatchObject([{ lastError: null }]);
+  });
+
+  it("go on when an event is answered promptly", async () => {
+    const { phone, ids } = await newDay(2);
+    phone.network.intercept = ({ method }) => (method === "PUT" ? hang() : undefined);
+    phone.deliver(ids[0]);
+    await until(() => expect(uploads(phone)).toHaveLength(1));
+    phone.fail(ids[1]);
+    await until(() => expect(phone.state().waiting).toHaveLength(1));
+    phone.clock.advance(60_000);
+    expect(uploads(phone)[0].signal.aborted).toBe(false);
+  });
+
+  it("get twice as long after a timeout, and let the others pass meanwhile", async () => {
+    const { phone, ids, proofs } = await newDay(1);
+    const slow = gate();
+    phone.network.intercept = ({ path }, pass) =>
+      path.endsWith("signature") ? slow.passed.then(pass) : undefined;
+    phone.deliver(ids[0]);
+    await until(() => expect(uploads(phone)).toHaveLength(1));
+    phone.clock.advance(120_000);
+    await until(() => expect(phone.vault.files.size).toBe(1));
+    phone.clock.advance(5000);
+    await until(() => expect(uploads(phone)).toHaveLength(3));
+    phone.clock.advance(239_000);
+    slow.open();
+
+    await phone.allSent();
+    expect(uploads(phone)).toHaveLength(3);
+    expect(await proofs()).toMatchObject([{ slots: ["photo-1", "signature"] }]);
+  });
+
+  it("report a file that is gone, and send the rest", async () => {
+    const { phone, ids, proofs } = await newDay(1);
+    const { files } = phone.deliver(ids[0], { photos: 2 });
+    phone.vault.files.delete(files![1].name);
+    await phone.allSent();
+    expect(phone.state().refusals).toMatchObject([{ code: "file_missing", holdsProof: false }]);
+    expect(await proofs()).toMatchObject([{ slots: ["photo-2", "signature"] }]);
+  });
+
+  it("keep the photo of a failure, even a rejected one", async () => {
+    const { server, rider, phone, ids, colleagues } = await newDay(1);
+    phone.goOffline();
+    phone.fail(ids[0], { photo: phone.capture("jpg"), reattempt: true });
+    await (await colleagues()).move(ids);
+    phone.goOnline();
+    await phone.allSent();
+    expect(phone.state().refusals).toMatchObject([{ message: "This shipment was reassigned" }]);
+    expect(
+      await server.query(`select from attempt_photos where rider_id = '${rider.id}'`),
+    ).toHaveLength(1);
+  });
+});
+
+describe("proof that the server will not store", () => {
+  it("stays on the phone, blocks nothing, and can be sent again", async () => {
+    const { phone, ids, proofs } = await newDay(2);
+    phone.network.intercept = ({ body }) =>
+      body?.shipmentId === ids[0]
+        ? reply(400, { code: "invalid", message: "note: Too long" })
+        : undefined;
+    const { files } = phone.deliver(ids[0]);
+    phone.deliver(ids[1]);
+    await phone.allSent();
+    phone.relaunch().start();
+    const [refusal] = phone.state().refusals;
+    expect(refusal).toMatchObject({ subject: ids[0], message: "note: Too long", holdsProof: true });
+
+    phone.engine.dismissRefusal(refusal.id);
+    expect(phone.state().refusals).toEqual([refusal]);
+    expect(phone.engine.heldFiles()).toEqual(files!.map((file) => file.name));
+
+    phone.network.intercept = () => {};
+    phone.engine.retryRefusal(refusal.id);
+    expect(phone.state()).toMatchObject({ waiting: { length: 1 }, refusals: [] });
+    await phone.allSent();
+    expect((await proofs()).map((pod) => pod.slots.length)).toEqual([2, 2]);
+  });
+
+  it("keeps only the refused file, until the rider discards it", async () => {
+    const { phone, ids, proofs } = await newDay(1);
+    const { files } = phone.deliver(ids[0]);
+    phone.vault.files.set(files![0].name, Buffer.from("not an image"));
+    await phone.allSent();
+    expect(phone.state().refusals).toMatchObject([{ code: "unsupported_type", holdsProof: true }]);
+    expect([...phone.vault.files.keys()]).toEqual([files![0].name]);
+    expect(await proofs()).toMatchObject([{ slots: ["photo-1"] }]);
+
+    phone.engine.discardProof(phone.state().refusals[0].id);
+    expect(phone.relaunch().getState().refusals).toEqual([]);
+    expect(phone.vault.files.size).toBe(0);
+  });
+
+  it("brings its event again when the server has lost it", async () => {
+    const { phone, ids, outcomes, proofs } = await newDay(1);
+    phone.relaunch();
+    phone.deliver(ids[0]);
+    // An ack from a database that was then restored from an older backup.
+    phone.network.intercept = () => {
+      phone.network.intercept = () => {};
+      return reply(200, { acks: [{ result: "applied", seq: 9 }] });
+    };
+    await phone.engine.drainOverHttp();
+    await phone.engine.drainOverHttp();
+    expect([(await outcomes()).length, (await proofs()).length]).toEqual([1, 1]);
+  });
+});
+
+describe("an applicant's documents", () => {
+  async function applicantPhone() {
+    const { server } = await newDay(0);
+    const phone = testPhone(server.url, await server.addApplicant());
+    const upload = (name = phone.capture("jpg")) => {
+      const file = {
+        name,
+        contentType: "image/jpeg",
+        path: `/documents/id_proof?clientId=${randomUUID()}`,
+      };
+      return {
+        name,
+        id: phone.engine.submit({
+          kind: "document",
+          subject: "id_proof",
+          label: "Identity proof",
+          files: [file],
+        }),
+      };
+    };
+    return { phone, upload };
+  }
+
+  it("keep their order with each other and with records, and tell the screen the answer", async () => {
+    const { phone, upload } = await applicantPhone();
+    const answered = vi.fn();
+    phone.engine.onAnswered(answered);
+    const ids = [upload().id, upload().id];
+    const record = {
+      path: "/me/map-app",
+      body: { clientId: randomUUID(), preferredMapApp: "google" },
+    };
+    ids.push(phone.engine.submit({ kind: "mapApp", subject: "me", label: "Map app", record }));
+    phone.network.intercept = () => reply(502, "Bad gateway");
+    await phone.connect();
+    await until(() => expect(phone.state().waiting[0].nextTryAt).not.toBeNull());
+    expect(new Set(phone.network.requests.map(({ body }) => body)).size).toBe(1);
+
+    phone.network.intercept = () => {};
+    phone.clock.advance(5000);
+    await phone.allSent();
+    expect(answered.mock.calls.map(([{ id }]) => id)).toEqual(ids);
+    expect(answered.mock.lastCall![0].answer.user.preferredMapApp).toBe("google");
+    expect(phone.network.sent("GET /runs")).toEqual([]);
+  });
+
+  it("are dropped with the reason when refused", async () => {
+    const { phone, upload } = await applicantPhone();
+    phone.vault.files.set("notes.jpg", Buffer.from("plain text"));
+    const { id } = upload("notes.jpg");
+    await phone.engine.drainOverHttp();
+    expect(phone.state()).toMatchObject({
+      waiting: [],
+      refusals: [{ id, code: "unsupported_type", holdsProof: false }],
+    });
+    expect(phone.vault.files.size).toBe(0);
+  });
+});
