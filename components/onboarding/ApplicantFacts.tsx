@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Card from "@/components/ui/Card";
+import Row from "@/components/ui/Row";
+import Text from "@/components/ui/Text";
+import { VEHICLE_LABELS } from "@/constants/labels";
+import type { ApplicationView } from "@/utils/applicationView";
+import { birthDateLabel } from "./birthDate";
+import ProgressBadge from "./ProgressBadge";
+
+/** What staff check the documents against. */
+export default function ApplicantFacts({
+  application,
+}: {
+  application: ApplicationView;
+}): ReactElement | null {
+  const { details, status, rejectReason, training, unsent } = application;
+  if (!details) return null;
+  const passed = training.filter((lesson) => lesson.passed).length;
+  return (
+    <Card flush>
+      <View className="gap-2 p-4">
+        <Text variant="heading">{details.name}</Text>
+        <View className="flex-row flex-wrap gap-2">
+          <ProgressBadge state={status} />
+          {unsent.includes("decision") && <ProgressBadge state="waiting" />}
+        </View>
+        {status === "rejected" && <Text color="danger">{rejectReason}</Text>}
+      </View>
+      <Row divider title="Date of birth" value={birthDateLabel(details.dateOfBirth)} />
+      <Row divider title="Mobile" value={details.mobile} />
+      <Row divider title="City" value={details.city} />
+      <Row divider title="Vehicle" value={VEHICLE_LABELS[details.vehicle]} />
+      <Row divider title="Lessons passed" value={`${passed} of ${training.length}`} />
+    </Card>
+  );
+}

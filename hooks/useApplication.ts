@@ -1,0 +1,48 @@
+import { useEffect, useMemo } from "react";
+import { isWithStaff } from "@/domain/onboarding";
+import { isInForeground } from "@/lib/presence";
+import { recoverDocumentPhoto } from "@/store/onboardingActions";
+import { useOnboardingStore } from "@/store/onboardingStore";
+import { useSyncStore } from "@/store/syncStore";
+import { viewOf, type ApplicationView } from "@/utils/applicationView";
+import { attempt } from "@/utils/attempt";
+
+const AWAITING_POLL_MS = 5000;
+const IDLE_POLL_MS = 60_000;
+
+/** Null until it has been loaded once on this phone. */
+export function useApplication(): ApplicationView | null {
+  const application = useOnboardingStore((onboarding) => onboarding.application);
+  const waiting = useSyncStore((sync) => sync.waiting);
+  return useMemo(() => application && viewOf(application, waiting), [application, waiting]);
+}
+
+/** Keeps the applicant's data current. Staff decisions are not pushed, so it asks for them. */
+export function useApplicationUpkeep(): void {
+  const load = useOnboardingStore((onboarding) => onboarding.load);
+  const awaiting = useOnboardingStore(({ application }) =>
+    isWithStaff(application?.status ?? "draft"),
+  );
+  const offline = useSyncStore((sync) => sync.link === "offline");
+
+  useEffect(() => void attempt("Could not keep the photo", recoverDocumentPhoto), []);
+
+  // Everything at once, so that the form and the lessons work if the network then goes.
+  useEffect(() => {
+    function loadAll(): void {
+      for (const what of ["application", "branches", "lessons"] as const) void load(what);
+    }
+    loadAll();
+    return useSyncStore.subscribe(({ link, refusals }, before) => {
+      const reconnected = link !== before.link && (link === "live" || link === "http");
+      if (reconnected || refusals.length > before.refusals.length) loadAll();
+    });
+  }, [load]);
+
+  useEffect(() => {
+    if (offline) return undefined;
+    const ask = (): void => void (isInForeground() && load("application"));
+    const timer = setInterval(ask, awaiting ? AWAITING_POLL_MS : IDLE_POLL_MS);
+    return () => clearInterval(timer);
+  }, [load, offline, awaiting]);
+}
