@@ -95,7 +95,6 @@ export function foreignReply(): ApiError {
 // A captive portal or a proxy can answer with any status, so only the API's own JSON is believed.
 function readReply({ status, body }: Reply, expect: string | undefined): unknown {
   const answer = parseJsonObject(body);
-  if (status === 204 && !expect) return {};
   if (status >= 200 && status < 300) {
     if (answer && (!expect || expect in answer)) return answer;
   } else if (typeof answer?.code === "string" && typeof answer.message === "string") {

@@ -105,10 +105,14 @@ export function openLedger(
     const snapshot = storedRun.snapshot();
     const run = snapshot ? draftRun(snapshot) : undefined;
     const rejections = new Map<OutboxEntry, JudgedEvent[]>();
+    const movedOn = new Set<string>();
     let agrees = true;
     for (const item of judged) {
       if (!run?.fold(item.event, item.verdict)) agrees = false;
       item.entry.settled += 1;
+      if (item.event.type === "status") {
+        movedOn[item.verdict.result === "applied" ? "add" : "delete"](item.event.shipmentId);
+      }
       const rejected = rejections.get(item.entry) ?? [];
       if (isNews(item)) rejected.push(item);
       rejections.set(item.entry, rejected);
@@ -116,6 +120,7 @@ export function openLedger(
     for (const [entry, rejected] of rejections) {
       if (rejected.length > 0) noteRejections(entry, rejected, run);
     }
+    notices.releaseStops(movedOn);
     storedRun.save(run?.result() ?? null, outbox.entries);
     revision += 1;
     if (!agrees) hooks.runOutdated();

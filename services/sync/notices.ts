@@ -15,6 +15,8 @@ export interface Notices {
   find(id: string): Notice | undefined;
   /** Replaces a notice with the same id, so a replayed answer adds nothing. */
   put(notice: Notice): void;
+  /** These stops have had an event applied since, so they no longer show as rejected. */
+  releaseStops(shipmentIds: ReadonlySet<string>): void;
   remove(id: string): void;
 }
 
@@ -33,13 +35,22 @@ export function openNotices(shelf: UserShelf): Notices {
   const byId = new Map(stored.map((notice) => [notice.id, notice]));
   let list: Notice[] | null = stored;
 
+  function put(notice: Notice): void {
+    byId.set(notice.id, notice);
+    list = null;
+    shelf.write(PREFIX + notice.id, notice);
+  }
+
   return {
     all: () => (list ??= [...byId.values()]),
     find: (id) => byId.get(id),
-    put(notice) {
-      byId.set(notice.id, notice);
-      list = null;
-      shelf.write(PREFIX + notice.id, notice);
+    put,
+    releaseStops(shipmentIds) {
+      for (const notice of byId.values()) {
+        const stops = Object.entries(notice.stops ?? {});
+        const kept = stops.filter(([id]) => !shipmentIds.has(id));
+        if (kept.length < stops.length) put({ ...notice, stops: Object.fromEntries(kept) });
+      }
     },
     remove(id) {
       if (!byId.delete(id)) return;

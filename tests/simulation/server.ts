@@ -167,7 +167,7 @@ export async function startSimulatedServer(world: World, storage: Storage, plant
 
     // Socket messages share commits, as they do in life. The rest go one by one, to repeat exactly.
     const replies: ((() => void) | void)[] = await Promise.all(arrived.map((handle) => handle()));
-    for (const chore of due) replies.push(await chore());
+    for (const work of due) replies.push(await work());
     commitsFail = false;
 
     if (dies) {

@@ -5,6 +5,24 @@ import { openStorage, type Storage } from "./storage";
 
 const DAY = { riders: 4, stops: 16, deliveries: 0.15 };
 const SHORT_DAY = { riders: 2, stops: 12, deliveries: 0.05 };
+const MUST_HAPPEN = [
+  "event lost",
+  "event doubled",
+  "event delayed",
+  "ack lost",
+  "reply lost",
+  "feed update lost",
+  "app killed between writes",
+  "server killed",
+  "commits failed",
+  "signed out",
+  "clock jumped",
+  "rejected: reassigned",
+  "rejected: stale",
+  "feed: review",
+  "feed: handover",
+  "files",
+];
 
 let storage: Storage;
 beforeAll(async () => {
@@ -15,25 +33,7 @@ afterAll(() => storage.close());
 describe("a simulated day", { timeout: 180_000 }, () => {
   it("keeps every guarantee through every kind of fault", async () => {
     const met = new Set<string>();
-    const wanted = [
-      ...[
-        "event lost",
-        "event doubled",
-        "event delayed",
-        "ack lost",
-        "reply lost",
-        "feed update lost",
-      ],
-      ...[
-        "app killed between writes",
-        "server killed",
-        "commits failed",
-        "signed out",
-        "clock jumped",
-      ],
-      ...["rejected: reassigned", "rejected: stale", "feed: review", "feed: handover", "files"],
-    ];
-    const missing = () => wanted.filter((what) => !met.has(what));
+    const missing = () => MUST_HAPPEN.filter((what) => !met.has(what));
     for (let seed = 1; seed <= 6 && missing().length > 0; seed++) {
       for (const what of Object.keys((await simulateDay(storage, seed, DAY)).tally)) met.add(what);
     }

@@ -96,6 +96,17 @@ describe("what the rider sees", () => {
     expect(phone.cash().expected).toBe(450);
   });
 
+  it("stops marking a stop as rejected once a later tap on it is applied", async () => {
+    const { phone, ids } = await newDay([{ codAmount: 450 }]);
+    phone.deliver(ids[0], { codCollected: 400 });
+    await phone.allSent();
+    expect(phone.state().stopSync[ids[0]]).toMatchObject({ state: "rejected", code: "invalid" });
+    phone.deliver(ids[0]);
+    await phone.allSent();
+    expect(phone.state().stopSync).toEqual({});
+    expect(phone.state().refusals).toHaveLength(1);
+  });
+
   it("makes no news of a close that staff made first", async () => {
     const { phone, ids, colleagues } = await newDay(1);
     phone.fail(ids[0]);
