@@ -22,7 +22,8 @@ function stepFor({ id, title, questions }: Lesson, training: LessonProgress[]): 
 
 export default function TrainingModuleScreen(): ReactElement {
   const { lessons, application, load } = useOnboardingStore();
-  useEffect(() => void load("lessons"), [load]);
+  // Both, since a changed quiz also clears its score.
+  useEffect(() => void Promise.all([load("lessons"), load("application")]), [load]);
   const steps = lessons?.map((lesson) => stepFor(lesson, application?.training ?? []));
   const next = steps?.find(({ done }) => !done);
   const action = next

@@ -15,9 +15,8 @@ export default function ApplicantShell(): ReactElement {
   // Into the image cache, for reading offline.
   useEffect(() => {
     if (!live) return;
-    for (const path of lessons?.flatMap(({ body }) => lessonImagePaths(body)) ?? []) {
-      Image.prefetch(serverUrl() + path).catch(reportError);
-    }
+    const paths = lessons?.flatMap(({ body }) => lessonImagePaths(body)) ?? [];
+    Promise.all(paths.map((path) => Image.prefetch(serverUrl() + path))).catch(reportError);
   }, [lessons, live]);
   return <ScreenStack />;
 }
