@@ -1,0 +1,114 @@
+import { randomUUID } from "node:crypto";
+import { PASSWORD } from "../support/world";
+import { allSent, anyMobile, query, signedIn, world } from "./support/day";
+import { vaultFiles, writeCacheFile } from "./support/disk";
+import { eventually } from "./support/launch";
+import { showScreens } from "./support/screens";
+
+const mockPick = jest.fn();
+const mockView = jest.fn(async () => ({}));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: mockPick }));
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: mockView }));
+
+const PDF = Buffer.from("%PDF-1.4\n%%EOF\n");
+
+async function newApplicant() {
+  const mobile = anyMobile();
+  await world.nobody.post("/auth/register", { mobile, password: PASSWORD });
+  return world.signIn(mobile);
+}
+
+const stateOf = async (person: Awaited<ReturnType<typeof newApplicant>>) =>
+  (await person.get("/application")).body.application;
+
+it("takes the date of birth from the phone's picker, and keeps the form through a kill", async () => {
+  const branch = await world.addBranch({ name: `A ${randomUUID()}` });
+  const applicant = await newApplicant();
+  const before = await showScreens(await signedIn(applicant));
+  await before.press("Add personal details");
+  await before.type("Full name", "Imran Shaikh");
+  await before.press("Choose a date");
+  const picker = await eventually(() => before.view.UNSAFE_getByType("DateTimePicker"));
+  before.act(() => picker.props.onValueChange({}, new Date(1998, 3, 12)));
+  await before.see("12 Apr 1998");
+
+  const ui = await showScreens(await signedIn(applicant), "/apply/details");
+  await ui.type("City", "Pune");
+  await ui.press(branch.name);
+  await ui.press("Van");
+  await ui.press("Save details");
+  await eventually(async () => {
+    const { details } = await stateOf(applicant);
+    expect(details).toMatchObject({ name: "Imran Shaikh", dateOfBirth: "1998-04-12" });
+  });
+});
+
+it("measures a picked file itself, and uploads files and compressed photos", async () => {
+  const applicant = await newApplicant();
+  const ui = await showScreens(await signedIn(applicant), "/apply/documents");
+  const pick = (bytes: Buffer) =>
+    mockPick.mockResolvedValue({ assets: [{ uri: writeCacheFile(bytes) }] });
+
+  pick(Buffer.concat([PDF], 5 * 1024 * 1024 + 1));
+  await ui.press("Choose file");
+  await ui.see(/the limit is 5 MB/);
+  expect(vaultFiles()).toEqual([]);
+
+  pick(PDF);
+  await ui.press("Choose file");
+  await ui.see("Open PDF");
+  await ui.press("Take photo");
+  await ui.see("Open photo");
+  await allSent(ui);
+  expect((await stateOf(applicant)).documents).toMatchObject([
+    { kind: "licence", contentType: "image/jpeg" },
+    { kind: "vehicle_rc", contentType: "application/pdf" },
+  ]);
+});
+
+it("draws a lesson with its picture, and has its quiz graded", async () => {
+  const ui = await showScreens(await signedIn(await newApplicant()), "/apply/training");
+  await ui.press("Open next lesson");
+  await ui.see("Before you leave");
+  expect((await ui.field(/fastened helmet/)).props.source.uri).toMatch(/^http.*\.png$/);
+
+  await ui.press("Take the quiz");
+  const [{ questions }] = await query(`select questions from lessons where "order" = 1`);
+  for (const { options, answerIndex } of questions) await ui.press(options[answerIndex]);
+  await ui.press("Submit answers");
+  await ui.see("Lesson passed");
+});
+
+it("hands a PDF to Android's viewer, downloaded with the token", async () => {
+  const branch = await world.addBranch({ name: `Branch ${randomUUID()}` });
+  const staff = await world.addStaff(branch, { mobile: anyMobile() });
+  const applicant = await newApplicant();
+  const details = { name: "Imran", dateOfBirth: "1998-04-12", city: "Pune", vehicle: "van" };
+  const { mobile } = applicant;
+  await applicant.post("/application/details", {
+    ...details,
+    mobile,
+    branchId: branch.id,
+    clientId: randomUUID(),
+  });
+  const { ref, application } = (await applicant.put("/documents/licence", new Uint8Array(PDF)))
+    .body;
+  await query(`update applications set status = 'submitted', submission = 1, submitted_at = now()
+    where id = '${application.id}'`);
+
+  const ui = await showScreens(await signedIn(staff), "/staff/applications");
+  const download = jest
+    .spyOn(require("expo-file-system").File, "downloadFileAsync")
+    .mockResolvedValue({ contentUri: "content://document.pdf" });
+  await ui.press("Imran");
+  await ui.press("Open PDF");
+  await eventually(() => expect(mockView).toHaveBeenCalled());
+  expect(download).toHaveBeenCalledWith(expect.stringContaining(ref), expect.anything(), {
+    headers: { Authorization: `Bearer ${ui.session().token}` },
+  });
+  expect(mockView).toHaveBeenCalledWith("android.intent.action.VIEW", {
+    data: "content://document.pdf",
+    type: "application/pdf",
+    flags: 1,
+  });
+});
