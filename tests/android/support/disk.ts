@@ -1,5 +1,5 @@
 // MMKV, the secure store and the file system, with their contents kept on the phone.
-import { phone } from "./phone";
+import { host, phone } from "./phone";
 
 function needSpace() {
   if (phone.diskFull) throw new Error("ENOSPC (No space left on device)");
@@ -79,6 +79,9 @@ export function moveDocumentsFolder() {
 /** The native half only: the library's own File, Directory and upload code run above it. */
 export function fakeFileSystem() {
   class FileSystemFile extends files.FileSystemFile {
+    get contentUri() {
+      return this.uri.replace("file://", "content://app");
+    }
     write(bytes: Uint8Array) {
       needSpace();
       super.write(bytes);
@@ -97,6 +100,12 @@ export function fakeFileSystem() {
     ...files,
     FileSystemFile,
     FileSystemUploadTask,
+    async downloadFileAsync(url: string, target: FileSystemFile, { headers }: any) {
+      const response = await host.fetch(url, { headers: { ...headers, connection: "close" } });
+      if (!response.ok) throw new Error(`Unable to download a file: status ${response.status}`);
+      target.write(new Uint8Array(await response.arrayBuffer()));
+      return target.uri;
+    },
     get documentDirectory() {
       return phone.documents;
     },

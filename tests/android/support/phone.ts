@@ -34,6 +34,8 @@ export function newPhone() {
       picture: null as Uint8Array | null,
       opened: [] as string[],
     },
+    pickedFile: new Uint8Array(),
+    intents: [] as any[],
     links: { opened: [] as string[], unhandled: /^$/ },
     mapsKey: false,
     skiaPicture: null as unknown,

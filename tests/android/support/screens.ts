@@ -11,6 +11,8 @@ export async function showScreens(app: App, location = "/") {
   require("react-native-css-interop").StyleSheet.registerCompiled(
     JSON.parse(process.env.TEST_STYLES!),
   );
+  // The preset's returns nothing, where Android's returns a promise.
+  require("react-native").Image.prefetch = async () => true;
   const { render, fireEvent, act } = testing;
   const view = render(createElement(ExpoRoot, { context: getMockContext("app"), location }));
   // Answers from the real server arrive whenever they like, as on a phone.

@@ -1,4 +1,4 @@
-// Location and the camera. Each refusal here is one that the Android module makes.
+// Location, the camera and the pickers. Each refusal here is one that the Android module makes.
 import { readFile, writeCacheFile } from "./disk";
 import { never, phone } from "./phone";
 import { kit, plainPicture } from "./pictures";
@@ -54,6 +54,14 @@ export const fakeImagePicker = () => ({
     phone.camera.pending = null;
     return pending;
   },
+});
+
+/** With no size and no type, as some providers answer. */
+export const fakeDocumentPicker = () => ({
+  getDocumentAsync: async () => ({
+    canceled: false,
+    assets: [{ name: "scan", uri: writeCacheFile(phone.pickedFile) }],
+  }),
 });
 
 function imageRef(image: any) {

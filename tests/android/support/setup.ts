@@ -12,6 +12,8 @@ jest.mock("expo-location", () => require("./sensors").fakeLocation());
 jest.mock("expo-task-manager", () => require("./sensors").fakeTaskManager());
 jest.mock("expo-image-picker", () => require("./sensors").fakeImagePicker());
 jest.mock("expo-image-manipulator", () => require("./sensors").fakeImageManipulator());
+jest.mock("expo-document-picker", () => require("./sensors").fakeDocumentPicker());
+jest.mock("expo-intent-launcher", () => require("./system").fakeIntentLauncher());
 jest.mock("expo-network", () => require("./system").fakeNetwork());
 jest.mock("expo-linking", () => require("./system").fakeLinking());
 jest.mock("expo-constants", () => require("./system").fakeConstants());
@@ -24,7 +26,6 @@ jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").rando
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: "DateTimePicker",
-  DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock(
   "react-native-safe-area-context",

@@ -34,6 +34,11 @@ export const fakeLinking = () => ({
   openSettings: async () => void phone.links.opened.push("settings"),
 });
 
+export const fakeIntentLauncher = () => ({
+  startActivityAsync: async (action: string, options: object) =>
+    void phone.intents.push({ action, ...options }),
+});
+
 export function fakeConstants() {
   const actual = jest.requireActual("expo-constants");
   const expoConfig = { extra: { streetMap: { android: phone.mapsKey } } };
