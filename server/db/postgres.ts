@@ -1,6 +1,6 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
-import pg from "pg";
+import { Client, Pool, type ClientConfig, type PoolClient } from "pg";
 import type { Report } from "@/server/log";
 import { DRIZZLE_OPTIONS, MIGRATIONS, type Database, type Db } from "./database";
 
@@ -17,8 +17,8 @@ const SESSION_SETTINGS = `
   set idle_in_transaction_session_timeout = '30s';
   select set_config('synchronous_commit', 'on', false) where current_setting('synchronous_commit') = 'off'`;
 
-async function migrateAlone(config: pg.ClientConfig): Promise<void> {
-  const client = new pg.Client(config);
+async function migrateAlone(config: ClientConfig): Promise<void> {
+  const client = new Client(config);
   await client.connect();
   try {
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
@@ -30,15 +30,15 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
 
 /** Keeps one listening connection up. Returns the function that ends it. */
 function keepListening(
-  config: pg.ClientConfig,
+  config: ClientConfig,
   listener: (message: string) => void,
   report: Report,
 ): () => Promise<void> {
-  let client: pg.Client;
+  let client: Client;
   let timer: NodeJS.Timeout | undefined;
   let ended = false;
   const open = (): void => {
-    const opened = (client = new pg.Client(config));
+    const opened = (client = new Client(config));
     const lost = (error: unknown): void => {
       if (ended || timer || client !== opened) return;
       report("The database's notifications stopped; polling meanwhile", error);
@@ -65,7 +65,7 @@ function keepListening(
 export async function openPostgres(connectionString: string, report: Report): Promise<Database> {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
   await migrateAlone(config);
-  const pool = new pg.Pool({
+  const pool = new Pool({
     ...config,
     max: POOL_SIZE,
     query_timeout: 60_000,
@@ -76,7 +76,7 @@ export async function openPostgres(connectionString: string, report: Report): Pr
     },
   });
   pool.on("error", (error) => report("A database connection broke", error));
-  const handles = new WeakMap<pg.PoolClient, Db>();
+  const handles = new WeakMap<PoolClient, Db>();
   let stopListening: (() => Promise<void>) | undefined;
 
   return {

@@ -28,15 +28,15 @@ export function isAnyOf(
   return sql`${column} = any(${sql.param(values)}::${sql.raw(type)}[])`;
 }
 
-type Row<Table extends PgTable> = Table["$inferInsert"];
-type Key<Table extends PgTable> = keyof Row<Table> & string;
+type NewRow<Table extends PgTable> = Table["$inferInsert"];
+type Key<Table extends PgTable> = keyof NewRow<Table> & string;
 
 const columnName = (key: string): string => `"${toSnakeCase(key)}"`;
 
 /** One INSERT for any number of rows. The first row's keys name the columns, so give all rows the same. */
 export function insertAll<Table extends PgTable>(
   table: Table,
-  rows: readonly Row<Table>[],
+  rows: readonly NewRow<Table>[],
   overwriteOn?: readonly Key<Table>[],
 ): SQL {
   const columns = getTableColumns(table);

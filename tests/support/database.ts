@@ -3,13 +3,13 @@ import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from "
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { PGlite } from "@electric-sql/pglite";
-import pg from "pg";
+import { Client } from "pg";
 import manifest from "../../package.json" with { type: "json" };
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 export async function runSql(url: string, query: string, values?: unknown[]) {
-  const client = new pg.Client(url);
+  const client = new Client(url);
   await client.connect();
   try {
     return (await client.query(query, values)).rows;

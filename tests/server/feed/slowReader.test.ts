@@ -1,0 +1,35 @@
+import { expect, it, vi } from "vitest";
+import { deliver } from "@/tests/support/builders";
+import { riderOnTheRoad, sharedServer } from "@/tests/support/sharedServer";
+import { watchFeed } from "@/tests/support/watch";
+
+const server = sharedServer();
+const BACKLOG = 100_000;
+
+it("holds one page for a reader that stops reading, and lets it catch up later", async () => {
+  const { branch, rider, stops } = await riderOnTheRoad(server, 1);
+  await server.query(`
+    insert into feed (branch_id, seq, id, rider_id, received_at, fact)
+    select branch_id, 3 + n, gen_random_uuid(), rider_id, received_at, fact
+    from feed, generate_series(1, ${BACKLOG}) n where branch_id = '${branch.id}' and seq = 3`);
+  await server.query(
+    `update feed_heads set seq = seq + ${BACKLOG} where branch_id = '${branch.id}'`,
+  );
+  const staff = await server.addStaff(branch);
+  const connections = [];
+  server.running().app.server.on("upgrade", (_request, connection) => connections.push(connection));
+
+  const slow = await watchFeed(await staff.connect(), { after: 0 });
+  const wire = slow.socket.io.engine.transport.ws;
+  wire.pause();
+  // By the time another reader has had all 40 MB, an unchecked relay would have queued it for this one.
+  const quick = await watchFeed(await staff.connect(), { after: 0 });
+  const [ack] = await rider.send(deliver(stops[0]));
+  await vi.waitFor(() => expect(quick.entries).toHaveLength(ack.seq), 100_000);
+  expect(connections[0].bytesWritten).toBeLessThan(connections[1].bytesWritten / 2);
+  expect(connections[0].writableLength).toBeLessThan(1_000_000);
+
+  wire.resume();
+  await vi.waitFor(() => expect(slow.entries).toHaveLength(ack.seq), 100_000);
+  expect(slow.entries.every((entry, index) => entry.seq === index + 1)).toBe(true);
+}, 240_000);
