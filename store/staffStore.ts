@@ -12,7 +12,6 @@ import type {
 import { newId } from "@/lib/ids";
 import type { ActionDraft } from "@/services/sync/types";
 import { attempt } from "@/utils/attempt";
-import { toast } from "@/utils/toast";
 import { counted } from "@/utils/words";
 import { useSessionStore } from "./sessionStore";
 import { onAnswered, useSyncStore } from "./syncStore";
@@ -27,6 +26,9 @@ interface StaffState {
   /** What has been typed into forms, so that leaving a screen does not lose it. */
   typed: Record<string, string>;
   type(key: string, text: string): void;
+  /** The run whose stops have just moved. Its page says so, since a toast would cover Back. */
+  movedFrom: string | null;
+  forgetMove(): void;
   reassign(
     from: RunDetail,
     shipmentIds: string[],
@@ -68,17 +70,21 @@ function send({ path, expect, fields, ...action }: Write): Promise<boolean> {
 
 export const useStaffStore = create<StaffState>((set) => ({
   typed: {},
+  movedFrom: null,
+  forgetMove: () => set({ movedFrom: null }),
   type: (key, text) => set(({ typed }) => ({ typed: { ...typed, [key]: text } })),
 
-  reassign: ({ run, rider }, shipmentIds, to, reason) =>
-    send({
+  reassign({ run, rider }, shipmentIds, to, reason) {
+    set({ movedFrom: null });
+    return send({
       kind: "reassignment",
       subject: run.id,
       label: `Move ${counted(shipmentIds.length, "stop")} from ${rider.name} to ${to.name}`,
       path: "/reassignments",
       expect: "reassignment",
       fields: { shipmentIds, fromRiderId: rider.riderId, toRiderId: to.riderId, reason },
-    }),
+    });
+  },
 
   confirmHandover: ({ run, rider }, count) =>
     send({
@@ -112,10 +118,10 @@ export const useStaffStore = create<StaffState>((set) => ({
 }));
 
 // The other decisions show their result where they were made.
-onAnswered(({ kind }) => {
-  if (kind === ("reassignment" satisfies StaffKind)) toast("success", "Stops reassigned");
+onAnswered(({ kind, subject }) => {
+  if (kind === ("reassignment" satisfies StaffKind)) useStaffStore.setState({ movedFrom: subject });
 });
 
 useSessionStore.subscribe(({ user }, before) => {
-  if (user?.id !== before.user?.id) useStaffStore.setState({ typed: {} });
+  if (user?.id !== before.user?.id) useStaffStore.setState({ typed: {}, movedFrom: null });
 });

@@ -7,7 +7,7 @@ import { isAbsent, isStalled, type BoardRow } from "@/domain/board";
 import { useServerNow } from "@/hooks/useStaffData";
 import { useSyncStore } from "@/store/syncStore";
 import { findRiders } from "@/utils/staffRiders";
-import CardList from "./CardList";
+import CardList from "@/components/ui/CardList";
 import EarlierDaysLink from "./EarlierDaysLink";
 import RiderSearch from "./RiderSearch";
 import RunCard from "./RunCard";

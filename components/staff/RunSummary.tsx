@@ -1,15 +1,17 @@
 import Banknote from "lucide-react-native/icons/banknote";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import Card from "@/components/ui/Card";
+import Notice from "@/components/ui/Notice";
 import Row from "@/components/ui/Row";
 import Stat from "@/components/ui/Stat";
 import Text from "@/components/ui/Text";
 import { formatRupees } from "@/domain/money";
 import type { RunDetail } from "@/domain/staff";
 import { useLiveRider, useServerNow } from "@/hooks/useStaffData";
+import { useStaffStore } from "@/store/staffStore";
 import { staffGoTo } from "@/utils/staffGoTo";
 import { heardLabel, signedRupees } from "@/utils/staffWords";
 import { counted } from "@/utils/words";
@@ -33,10 +35,13 @@ export default function RunSummary({ detail }: OfRun): ReactElement {
   const { run, nextRunId } = detail;
   const rider = useLiveRider(detail.rider);
   const now = useServerNow();
+  const moved = useStaffStore((staff) => staff.movedFrom === run.id);
+  useEffect(() => useStaffStore.getState().forgetMove, []);
   const proofs = run.openClaims > 0 ? ` · ${counted(run.openClaims, "proof")} to decide` : "";
   return (
     <View className="gap-3 pb-3 pt-2">
       <RunNotices runId={run.id} />
+      {moved && <Notice tone="positive" title="Stops reassigned" />}
       <Card className="p-3">
         <RunBadges run={run} live={{ rider, now }} />
         <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
