@@ -20,7 +20,7 @@ export function preparationSteps(application: ApplicationView): NextStep[] {
   const rejected = slots.filter(({ document }) => document?.status === "rejected").length;
   const uploading = slots.filter(({ kind }) => unsent.includes(kind)).length;
   const passed = training.filter((lesson) => lesson.passed).length;
-  const given = details && `${VEHICLE_LABELS[details.vehicle]} · ${details.name}`;
+  const given = details && `${details.name} · ${VEHICLE_LABELS[details.vehicle]}`;
   return [
     {
       title: "Personal details",
