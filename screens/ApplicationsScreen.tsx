@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import ProgressBadge from "@/components/onboarding/ProgressBadge";
-import CardList from "@/components/staff/CardList";
+import CardList from "@/components/ui/CardList";
 import NotLoaded from "@/components/staff/NotLoaded";
 import StaleNotice from "@/components/staff/StaleNotice";
 import SyncBanner from "@/components/sync/SyncBanner";

@@ -1,10 +1,11 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import type { ListRenderItem } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import CloseDaySheet from "@/components/run/CloseDaySheet";
 import DayFigures from "@/components/run/DayFigures";
 import NoRun from "@/components/run/NoRun";
 import TimelineRow from "@/components/run/TimelineRow";
 import SyncBanner from "@/components/sync/SyncBanner";
+import CardList from "@/components/ui/CardList";
 import Screen, { KEYBOARD_SCROLL } from "@/components/ui/Screen";
 import Text from "@/components/ui/Text";
 import { RUN_STATUS_LABELS } from "@/constants/labels";
@@ -13,7 +14,6 @@ import { dayLabel } from "@/utils/dates";
 import { goTo } from "@/utils/goTo";
 import { timeline, type FinishedStop } from "@/utils/runProgress";
 
-const PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
 const renderStop: ListRenderItem<FinishedStop> = ({ item }) => <TimelineRow stop={item} />;
 
 export default function DaySummaryScreen(): ReactElement {
@@ -36,12 +36,12 @@ export default function DaySummaryScreen(): ReactElement {
       action={run && !run.debriefed ? action : null}
     >
       {run ? (
-        <FlashList
+        <CardList
           data={finished}
           keyExtractor={(stop) => stop.id}
           renderItem={renderStop}
           tabIndex={KEYBOARD_SCROLL}
-          contentContainerStyle={PADDING}
+          ItemSeparatorComponent={null}
           ListHeaderComponent={DayFigures}
           ListEmptyComponent={<Text color="muted">Each stop appears here as you finish it.</Text>}
         />

@@ -1,7 +1,7 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import CardList from "@/components/staff/CardList";
+import CardList from "@/components/ui/CardList";
 import NotLoaded from "@/components/staff/NotLoaded";
 import RunCard from "@/components/staff/RunCard";
 import StaleNotice from "@/components/staff/StaleNotice";

@@ -1,7 +1,7 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import CardList from "@/components/staff/CardList";
+import CardList from "@/components/ui/CardList";
 import LastHeardNotice from "@/components/staff/LastHeardNotice";
 import MoveSheet from "@/components/staff/MoveSheet";
 import RunNotices from "@/components/staff/RunNotices";

@@ -1,7 +1,7 @@
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Banknote from "lucide-react-native/icons/banknote";
 import type { ReactElement } from "react";
-import CardList from "@/components/staff/CardList";
+import CardList from "@/components/ui/CardList";
 import RunScreen from "@/components/staff/RunScreen";
 import RunSummary from "@/components/staff/RunSummary";
 import StaffStopCard from "@/components/staff/StaffStopCard";

@@ -34,7 +34,7 @@ export default function RiderTabBar({
               role="tab"
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
-              className="min-h-14 grow basis-auto items-center justify-center py-1 active:bg-sunken"
+              className="min-h-14 grow items-center justify-center py-1 active:bg-sunken"
             >
               <View className={classes("rounded-full px-4 py-0.5", selected && "bg-accent-soft")}>
                 <Icon icon={icon} color={color} size={22} />

@@ -1,25 +1,18 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import type { ListRenderItem } from "@shopify/flash-list";
 import ChevronsDownUp from "lucide-react-native/icons/chevrons-down-up";
 import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
 import { useMemo, useState, type ComponentType, type ReactElement } from "react";
-import { View } from "react-native";
 import Button from "@/components/ui/Button";
+import CardList from "@/components/ui/CardList";
 import type { Stop } from "@/domain/run";
 import { useStops } from "@/hooks/useRun";
 import { useRunStore } from "@/store/runStore";
 import { withoutEarlier } from "@/utils/runProgress";
 import StopRow from "./StopRow";
 
-// All fixed, so that FlashList draws a row again only when its own stop changes.
-const PADDING = { paddingHorizontal: 16, paddingBottom: 8 };
-// Otherwise the list would chase the top row to wherever Optimize moved it.
-const STAY_PUT = { disabled: true };
+// Fixed, so that the list draws a row again only when its own stop changes.
 const keyOf = (stop: Stop): string => stop.id;
-const renderStop: ListRenderItem<Stop> = ({ item }) => (
-  <View className="pb-2">
-    <StopRow stop={item} />
-  </View>
-);
+const renderStop: ListRenderItem<Stop> = ({ item }) => <StopRow stop={item} />;
 
 export default function StopList({ Header }: { Header: ComponentType }): ReactElement {
   const refresh = useRunStore((state) => state.refresh);
@@ -28,7 +21,7 @@ export default function StopList({ Header }: { Header: ComponentType }): ReactEl
   const [unfolded, setUnfolded] = useState(false);
   const earlier = stops.length - ahead.length;
   return (
-    <FlashList
+    <CardList
       data={unfolded ? stops : ahead}
       keyExtractor={keyOf}
       renderItem={renderStop}
@@ -47,8 +40,6 @@ export default function StopList({ Header }: { Header: ComponentType }): ReactEl
           )}
         </>
       }
-      contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={STAY_PUT}
       refreshing={false}
       onRefresh={refresh}
     />

@@ -97,6 +97,8 @@ export async function fillDelivery(page: Page, stop: Deliverable, photos = 1) {
 export async function saveOutcome(page: Page) {
   await button(page, /^Save /).click();
   await expect(heading(page, "Today's Run")).toBeVisible();
+  // The address follows a moment later, and a reload before then would reopen the form's page.
+  await expect(page).toHaveURL(/\/run$/);
 }
 
 /** From Today's Run and back to it, with a signature and photos. */
