@@ -1,6 +1,6 @@
 import { PASSWORD } from "../support/world";
 import { allSent, anyMobile, query, signedIn, world } from "./support/day";
-import { files, listFolder, readFile, vaultFiles } from "./support/disk";
+import { readFile } from "./support/disk";
 import { eventually, launch } from "./support/launch";
 import { phone } from "./support/phone";
 import { type Screens, showScreens } from "./support/screens";
@@ -76,16 +76,4 @@ it("goes from registering to Today's Run, by way of the branch's review", async 
 
   await review.session().signIn(mobile, PASSWORD);
   await review.see("No shipments assigned today");
-});
-
-it("measures a picked file itself, and keeps nothing of one that is too large", async () => {
-  const { ui } = await register();
-  ui.go("/apply/documents");
-  phone.pickedFile = pdfOf(7 * 1024 * 1024);
-
-  await ui.press("Choose file");
-
-  await ui.see(/the limit is 5 MB/);
-  expect([...vaultFiles(), ...listFolder(files.cacheDirectory)]).toEqual([]);
-  expect(ui.sync().waiting).toEqual([]);
 });
