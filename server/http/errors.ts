@@ -19,6 +19,12 @@ export function notFound(what: string): HttpError {
   return new HttpError(404, "not_found", `${what} was not found.`);
 }
 
+/** Each problem reads "field: what is wrong", and may end as a sentence does. */
+export function invalid(problems: readonly string[]): HttpError {
+  const message = problems.reduce((all, next) => `${all.replace(/\.$/, "")}; ${next}`);
+  return new HttpError(400, "invalid", message);
+}
+
 export function tooMany(message: string): HttpError {
   return new HttpError(429, "rate_limited", message);
 }
@@ -34,7 +40,7 @@ function callerFault(error: FastifyError, request: FastifyRequest): HttpError | 
       const field = instancePath.slice(1).replaceAll("/", ".") || error.validationContext;
       return `${field}: ${message}`;
     });
-    return new HttpError(400, "invalid", problems.join("; "));
+    return invalid(problems);
   }
   const status = error.statusCode ?? 500;
   if (status === 413) {
