@@ -1,0 +1,107 @@
+import { subscribe } from "node:diagnostics_channel";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { afterAll, beforeAll, expect, it } from "vitest";
+import { RIDER_EVENTS, STAFF_EVENTS } from "@/server/realtime/handlers";
+import { ok } from "@/tests/support/client";
+import { riderOnTheRoad, sharedServer } from "@/tests/support/sharedServer";
+import { INTRUDERS, routeTable, type Intruder, type Row } from "./routes";
+import { send, succeeded } from "./send";
+import { addVictims, type Victims } from "./victims";
+
+const registered = new Set([...RIDER_EVENTS, ...STAFF_EVENTS].map((name) => `socket ${name}`));
+subscribe("fastify.initialization", ({ fastify }: any) =>
+  fastify.addHook("onRoute", ({ method, url }) => {
+    // HEAD is Fastify's copy of a GET, with the same guard.
+    for (const verb of [method].flat()) if (verb !== "HEAD") registered.add(`${verb} ${url}`);
+  }),
+);
+
+const webDir = mkdtempSync(join(tmpdir(), "courier-web-"));
+writeFileSync(join(webDir, "index.html"), "<title>Courier</title>");
+afterAll(() => rmSync(webDir, { recursive: true }));
+const server = sharedServer({ webDir });
+
+let victims: Victims;
+let tokens: Record<Intruder, string | undefined>;
+let intruderIds: string[];
+
+beforeAll(async () => {
+  victims = await addVictims(server);
+  const { rider, branch: elsewhere } = await riderOnTheRoad(server, 1);
+  const staff = await server.addStaff(elsewhere);
+  const colleague = await server.addRider(victims.branch, { name: "Colleague" });
+  await server.assign(colleague, 1);
+  await server.start(colleague);
+  const applicant = await server.addApplicant();
+  const suspended = await server.addStaff(victims.branch);
+  await ok(server.operator.put(`/admin/users/${suspended.mobile}/status`, { status: "suspended" }));
+  const people = { rider, colleague, staff, applicant, suspended };
+  tokens = Object.fromEntries(INTRUDERS.map((who) => [who, people[who]?.token])) as typeof tokens;
+  const { application } = await ok(applicant.get("/application"));
+  intruderIds = [...Object.values(people), application].map(({ id }) => id);
+});
+
+/** Every stored row, as text. */
+async function everyRow() {
+  const tables = await server.query("select tablename from pg_tables where schemaname = 'public'");
+  const selects = tables.map(
+    ({ tablename }) => `select '${tablename} ' || t::text as row from "${tablename}" t`,
+  );
+  return (await server.query(selects.join(" union all "))).map(({ row }) => row as string);
+}
+
+function secretsOf({ rider, staff, run, stops, pod, fileRef, application }: Victims) {
+  const customers = stops.flatMap((stop) => [stop.id, stop.awb, stop.customerPhone, stop.address]);
+  const names = [rider.user.name, pod.receiverName, "Farida Contractor"];
+  return [rider.id, staff.id, run.id, pod.id, fileRef, application.id, ...names, ...customers];
+}
+
+async function tryAs(who: Intruder, row: Row) {
+  const label = `${row.route} as ${who}`;
+  const before = new Set(await everyRow());
+  const reply = await send(server.url, row, tokens[who]);
+  const after = new Set(await everyRow());
+  const served = row.serves?.includes(who === "colleague" ? "rider" : who) ?? false;
+  expect.soft(succeeded(reply), `${label}: ${JSON.stringify(reply).slice(0, 200)}`).toBe(served);
+  if (!served && (who === "nobody" || who === "suspended"))
+    expect.soft(reply.status, label).toBe(401);
+
+  const answered = JSON.stringify(reply.body);
+  // A delivery claimed within one's own branch goes to staff for review, and shows its sender the AWB.
+  const claimed =
+    who === "colleague" ? victims.stops.slice(0, 2).map(({ id, awb }) => [id, awb]) : [];
+  const told = JSON.stringify([row.params, row.body, claimed]);
+  const read = secretsOf(victims).filter((text) => answered.includes(text) && !told.includes(text));
+  expect.soft(read, `${label} read`).toEqual([]);
+
+  const changed = [...before, ...after].filter((text) => before.has(text) !== after.has(text));
+  // A refused event leaves its sender's own verdict, claim and last-seen time, and a sign-in its own session.
+  const isOwn = (text: string) =>
+    served
+      ? intruderIds.some((id) => text.includes(id)) ||
+        (row.route.includes("/auth/") && /^(users|sessions) /.test(text) && after.has(text))
+      : /^(verdicts|claims|users) /.test(text) && intruderIds.some((id) => text.includes(id));
+  expect
+    .soft(
+      changed.filter((text) => !isOwn(text)),
+      `${label} changed`,
+    )
+    .toEqual([]);
+}
+
+it("has a row for every route and socket event", () => {
+  expect(new Set(routeTable(victims).map(({ route }) => route))).toEqual(registered);
+});
+
+it("lets only the rightful caller read or change anything", { timeout: 300_000 }, async () => {
+  for (const row of routeTable(victims)) {
+    for (const who of INTRUDERS) await tryAs(who, row);
+    const reply = await send(server.url, row, row.owner.token);
+    expect
+      .soft(succeeded(reply), `${row.route}: ${JSON.stringify(reply).slice(0, 300)}`)
+      .toBe(true);
+  }
+  expect(server.logged).toEqual([]);
+});
