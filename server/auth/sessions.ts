@@ -1,8 +1,9 @@
 import { hash, randomBytes } from "node:crypto";
-import { and, eq, gt, lte, type SQL } from "drizzle-orm";
+import { and, eq, gt, lte, sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { User } from "@/domain/account";
 import type { Context } from "@/server/context";
 import type { Db } from "@/server/db/database";
+import { prepared } from "@/server/db/prepared";
 import { branches, sessions, users } from "@/server/db/schema";
 import { isAnyOf } from "@/server/db/sets";
 import { USER_FIELDS } from "./users";
@@ -28,27 +29,32 @@ export async function startSession(db: Db, userId: string, now: number): Promise
   return token;
 }
 
-function isLive(now: number): SQL | undefined {
-  return and(gt(sessions.expiresAt, at(now)), eq(users.status, "active"));
+function isLive(now: Placeholder | string): SQL | undefined {
+  return and(gt(sessions.expiresAt, now), eq(users.status, "active"));
 }
+
+const sessionUser = prepared("session_user", (db) =>
+  db
+    .select({ user: USER_FIELDS, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(branches, eq(branches.id, users.branchId))
+    .where(
+      and(eq(sessions.tokenHash, sql.placeholder("tokenHash")), isLive(sql.placeholder("now"))),
+    ),
+);
 
 export async function findSession(
   { database: { db }, now }: Context,
   tokenHash: string,
 ): Promise<User | null> {
-  const mine = eq(sessions.tokenHash, tokenHash);
-  const [found] = await db
-    .select({ user: USER_FIELDS, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(branches, eq(branches.id, users.branchId))
-    .where(and(mine, isLive(now())));
+  const [found] = await sessionUser(db).execute({ tokenHash, now: at(now()) });
   if (!found) return null;
   if (Date.parse(found.expiresAt) < now() + SESSION_MS - DAY_MS) {
     await db
       .update(sessions)
       .set({ expiresAt: at(now() + SESSION_MS) })
-      .where(mine);
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return found.user as User;
 }
@@ -62,7 +68,7 @@ export async function liveSessions(
     .select({ tokenHash: sessions.tokenHash })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(isAnyOf(sessions.tokenHash, tokenHashes, "text"), isLive(now())));
+    .where(and(isAnyOf(sessions.tokenHash, tokenHashes, "text"), isLive(at(now()))));
   return new Set(rows.map((row) => row.tokenHash));
 }
 

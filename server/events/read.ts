@@ -63,14 +63,14 @@ const isNested = (value: unknown): boolean => typeof value === "object" && value
 
 // No event has nested objects. They are not walked, so depth costs nothing.
 function contentOf(fields: Record<string, unknown>): string {
-  const entries: [string, unknown][] = [];
+  let members = "";
   for (const key of Object.keys(fields).sort()) {
     const value = fields[key];
     if (key === "after" || key === "type" || value == null) continue;
     const flat = !isNested(value) || (Array.isArray(value) && !value.some(isNested));
-    entries.push([key, flat ? value : "(nested)"]);
+    members += `,${JSON.stringify(key)}:${JSON.stringify(flat ? value : "(nested)")}`;
   }
-  return JSON.stringify(Object.fromEntries(entries));
+  return `{${members.slice(1)}}`;
 }
 
 export function fieldsOf(message: unknown): Record<string, unknown> {

@@ -38,15 +38,15 @@ export async function readPages(
       order by feed.seq) f`,
   );
   const pages = cursors.map((): Page => ({ cursorId: null, entries: [], riderIds: new Set() }));
-  for (const { page: index, fact, ...entry } of rows) {
+  for (const { page: index, seq, id, branchId, riderId, receivedAt, fact } of rows) {
     const page = pages[index];
     if (!page) continue;
-    if (entry.seq === cursors[index]?.after) {
-      page.cursorId = entry.id;
+    if (seq === cursors[index]?.after) {
+      page.cursorId = id;
       continue;
     }
-    page.entries.push({ ...entry, ...fact });
-    page.riderIds.add(entry.riderId);
+    page.entries.push(Object.assign(fact, { seq, id, branchId, riderId, receivedAt }));
+    page.riderIds.add(riderId);
   }
   return pages;
 }

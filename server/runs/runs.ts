@@ -1,13 +1,14 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Claim } from "@/domain/cash";
 import type { Db } from "@/server/db/database";
+import { prepared } from "@/server/db/prepared";
 import { claims, runs, shipments } from "@/server/db/schema";
 import { asTable, insertAll } from "@/server/db/sets";
 
 export type RunRow = typeof runs.$inferSelect;
 
 /** The id of the run that a rider's phone shows: their oldest unfinished one, or else today's. */
-export function currentRunId(riderId: SQL | string, today: string): SQL {
+export function currentRunId(riderId: SQLWrapper, today: SQLWrapper | string): SQL {
   return sql`coalesce(
     (select id from runs mine where rider_id = ${riderId} and date < ${today}
       and started_at is not null and not debriefed order by date limit 1),
@@ -42,8 +43,8 @@ export async function ensureRuns(
   return new Map(rows.map((run) => [run.riderId, run]));
 }
 
-export function openClaims(db: Db, runId: string): Promise<Claim[]> {
-  return db
+const openClaimRows = prepared("open_claims", (db) =>
+  db
     .select({
       eventClientId: claims.eventClientId,
       shipmentId: claims.shipmentId,
@@ -52,6 +53,10 @@ export function openClaims(db: Db, runId: string): Promise<Claim[]> {
     })
     .from(claims)
     .innerJoin(shipments, eq(shipments.id, claims.shipmentId))
-    .where(and(eq(claims.runId, runId), sql`${claims.state} = 'open'`))
-    .orderBy(claims.at, claims.id);
+    .where(and(eq(claims.runId, sql.placeholder("runId")), sql`${claims.state} = 'open'`))
+    .orderBy(claims.at, claims.id),
+);
+
+export function openClaims(db: Db, runId: string): Promise<Claim[]> {
+  return openClaimRows(db).execute({ runId });
 }

@@ -3,17 +3,14 @@ import { indiaDate } from "@/domain/indiaTime";
 import { inRouteOrder, PRIORITIES, type Run, type RunSnapshot, type Stop } from "@/domain/run";
 import type { Context } from "@/server/context";
 import type { Db } from "@/server/db/database";
+import { prepared } from "@/server/db/prepared";
 import { branches, runs, shipments, stops, tracks } from "@/server/db/schema";
 import type { Member } from "@/server/http/access";
 import { notFound } from "@/server/http/errors";
 import { currentRunId, openClaims } from "./runs";
 
-/** A run's stops in route order. Those that the order does not name follow by priority. */
-export async function stopsInOrder(
-  db: Db,
-  run: Pick<Run, "id" | "branchId" | "riderId" | "status" | "stopOrder">,
-): Promise<Stop[]> {
-  const rows = await db
+const stopRows = prepared("stop_rows", (db) =>
+  db
     .select({
       ...getTableColumns(shipments),
       runId: stops.runId,
@@ -28,8 +25,16 @@ export async function stopsInOrder(
     })
     .from(stops)
     .innerJoin(shipments, eq(shipments.id, stops.shipmentId))
-    .where(eq(stops.runId, run.id))
-    .orderBy(shipments.awb);
+    .where(eq(stops.runId, sql.placeholder("runId")))
+    .orderBy(shipments.awb),
+);
+
+/** A run's stops in route order. Those that the order does not name follow by priority. */
+export async function stopsInOrder(
+  db: Db,
+  run: Pick<Run, "id" | "branchId" | "riderId" | "status" | "stopOrder">,
+): Promise<Stop[]> {
+  const rows = await stopRows(db).execute({ runId: run.id });
   const list = rows.map(({ current, claimed, ...stop }): Stop => {
     const held = current && stop.status !== "released";
     return {
@@ -43,49 +48,35 @@ export async function stopsInOrder(
   return inRouteOrder(list, run.stopOrder);
 }
 
+const currentRun = prepared("current_run", (db) => {
+  const { id, riderId, branchId, date, status, startedAt, closedAt, stopOrder } = runs;
+  const { approximate, debriefed } = runs;
+  const progress = { status, startedAt, closedAt, stopOrder, approximate, debriefed };
+  return db
+    .select({ branch: branches, row: { id, riderId, branchId, date, ...progress }, km: tracks.km })
+    .from(branches)
+    .leftJoin(runs, eq(id, currentRunId(sql.placeholder("riderId"), sql.placeholder("today"))))
+    .leftJoin(tracks, eq(tracks.runId, id))
+    .where(eq(branches.id, sql.placeholder("branchId")));
+});
+
 export function todaysSnapshot({ database, now }: Context, rider: Member): Promise<RunSnapshot> {
   return database.transaction(async (tx) => {
     // One view of the database, or cash could be counted both as expected and as under review.
     await tx.execute(sql`set transaction isolation level repeatable read, read only`);
-    const [found] = await tx
-      .select({ branch: branches, row: runs, km: tracks.km })
-      .from(branches)
-      .leftJoin(runs, eq(runs.id, currentRunId(rider.id, indiaDate(now()))))
-      .leftJoin(tracks, eq(tracks.runId, runs.id))
-      .where(eq(branches.id, rider.branchId));
+    const [found] = await currentRun(tx).execute({
+      riderId: rider.id,
+      branchId: rider.branchId,
+      today: indiaDate(now()),
+    });
     if (!found) throw notFound("Your branch");
     const { branch, row, km } = found;
     if (!row) return { run: null, shipments: [], claims: [], branch };
-    const {
-      id,
-      riderId,
-      branchId,
-      date,
-      status,
-      startedAt,
-      closedAt,
-      stopOrder,
-      approximate,
-      debriefed,
-    } = row;
-    const distanceKm = Math.round((km ?? 0) * 100) / 100;
-    const run = {
-      id,
-      riderId,
-      branchId,
-      date,
-      status,
-      startedAt,
-      closedAt,
-      stopOrder,
-      approximate,
-      debriefed,
-      distanceKm,
-    };
+    const run = { ...row, distanceKm: Math.round((km ?? 0) * 100) / 100 };
     return {
       run,
       shipments: await stopsInOrder(tx, run),
-      claims: await openClaims(tx, id),
+      claims: await openClaims(tx, run.id),
       branch,
     };
   });
