@@ -52,8 +52,9 @@ export async function saveBytes(
   }
   const sha256 = hash("sha256", bytes);
   const path = pathOf(context, sha256);
-  if (await mkdir(dirname(path), { recursive: true, mode: 0o700 }))
-    await syncPath(context.filesDir);
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  // Even if the folder was there: the upload that made it may not have synced it yet.
+  await syncPath(context.filesDir);
   await writeDurably(path, bytes);
   return { sha256, contentType, size: bytes.length };
 }

@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { request } from "node:http";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { beforeAll, describe, expect, it } from "vitest";
 import { LIMITS } from "@/domain/limits";
 import { MOST_IMPORT_ROWS } from "@/server/operator/shipmentInput";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { pngBytes } from "@/tests/support/builders";
 
 /** JSON that JSON.stringify cannot write. Sent as a string, it is spliced in by `toJson`. */
