@@ -3,7 +3,6 @@ import { join } from "node:path";
 import { buildApp, type AppOptions } from "@/server/app";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/db/database";
-import type { Batching } from "@/server/events/groupCommit";
 import { createIntake, type Intake } from "@/server/events/intake";
 import type { App } from "@/server/http/access";
 import { createReport, type Report } from "@/server/log";
@@ -23,7 +22,6 @@ export interface ServerOptions extends Pick<AppOptions, "operatorKey" | "tls" | 
   now?: () => number;
   report?: Report;
   rates?: Partial<Rates>;
-  batching?: Batching;
 }
 
 export interface RunningServer {
@@ -59,7 +57,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const database = await openDatabase(options, report);
   const signals = startSignals(database, report);
   const context: Context = { database, signals, filesDir, now, report };
-  const batching = options.batching ?? { size: 500, lanes: database.kind === "postgres" ? 2 : 1 };
+  // With two lanes, one group is judged here while the database writes the other.
+  const batching =
+    database.kind === "postgres" ? { size: 1000, lanes: 2 } : { size: 250, lanes: 1 };
   const intake = createIntake(context, batching, rates.events);
   const app = await buildApp(context, intake, { ...options, webDir, rates });
   const closeSockets = attachSockets(app.server, context, intake, rates.requests);
@@ -76,7 +76,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       () => connections.forEach((connection) => connection.destroy()),
       GRACE_MS,
     );
+    // A kept-alive connection that was busy when the shutdown began stays open after its answer.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
     await Promise.all([closeSockets(), app.close()]);
+    clearInterval(sweep);
     clearTimeout(cut);
     await signals.stop();
     await database.close();
