@@ -46,7 +46,7 @@ export function worldAt(url: string) {
   }
 
   /** Imports one shipment for each override (or `count` plain ones) and returns the rider's snapshot. */
-  async function assign(rider: Person, rows: number | object[], date?: string) {
+  async function assign(rider: Rider, rows: number | object[], date?: string) {
     const overrides = typeof rows === "number" ? Array.from({ length: rows }, () => ({})) : rows;
     await ok(
       operator.post("/admin/shipments", {
@@ -58,14 +58,14 @@ export function worldAt(url: string) {
   }
 
   /** Starts the rider's run, with every assigned stop out for delivery, and returns the snapshot. */
-  async function start(rider: Person) {
+  async function start(rider: Rider) {
     const { run, shipments } = await rider.today();
     const waiting = shipments.filter((stop: any) => stop.status === "assigned");
     await rider.send(runEvent(run, "start"), ...waiting.map((stop: any) => takeOut(stop)));
     return rider.today();
   }
 
-  type Person = ReturnType<typeof person>;
+  type Rider = ReturnType<typeof person>;
 
   return {
     operator,
