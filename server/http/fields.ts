@@ -31,7 +31,9 @@ export function list<Item extends z.ZodType>(
 ): z.ZodType<z.output<Item>[], unknown> {
   const sized = (value: unknown): boolean =>
     Array.isArray(value) && value.length >= min && value.length <= max;
-  return z.unknown().refine(sized, `Expected a list of ${min} to ${max} items`).pipe(z.array(item));
+  // Without `abort`, a check on the enclosing object would still run, on something that is no list.
+  const refusal = { error: `Expected a list of ${min} to ${max} items`, abort: true };
+  return z.unknown().refine(sized, refusal).pipe(z.array(item));
 }
 
 /** Any time a phone's clock can show, normalised to UTC. */

@@ -4,7 +4,7 @@ import { isWithStaff, missingForSubmission, type Application } from "@/domain/on
 import { detailsProblems, sameDetails, type PersonalDetails } from "@/domain/onboardingDetails";
 import type { Db } from "@/server/db/database";
 import { branches, documents, receipts, users } from "@/server/db/schema";
-import { HttpError } from "@/server/http/errors";
+import { HttpError, invalid } from "@/server/http/errors";
 import type { Ledger } from "@/server/ledger/ledger";
 import { lockApplication, reviseApplication } from "./applications";
 
@@ -37,7 +37,7 @@ export async function saveDetails(
   const [branch] = await tx.select().from(branches).where(eq(branches.id, details.branchId));
   if (!branch) problems.branchId = "That branch does not exist.";
   const named = Object.entries(problems).map(([field, problem]) => `${field}: ${problem}`);
-  if (named.length > 0) throw new HttpError(400, "invalid", named.join("; "));
+  if (named.length > 0) throw invalid(named);
 
   const application = await lockForApplicant(tx, userId);
   if (sameDetails(application.details, details)) return application;

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import * as fc from "fast-check";
 import { pngBytes } from "@/tests/support/builders";
 
@@ -16,7 +17,7 @@ export function toJson(value: unknown) {
 }
 
 // oxfmt-ignore
-export const AWKWARD = [
+const AWKWARD = [
   undefined, null, true, [], {}, [null], [[]], { length: 2 ** 32 }, { toString: 1 },
   "", " ", "\0", "a\0b", "\ud800", "x\udc00", "'); drop table users; --", '{"a"}\\', "é".repeat(70_000),
   0, -1, 0.001, 1e-320, 2 ** 31, 2 ** 53 - 1, 1e21, -1e308,
@@ -26,7 +27,7 @@ export const AWKWARD = [
   ...Object.keys(RAW),
 ];
 
-export const junkValue = fc.oneof(
+const junkValue = fc.oneof(
   { weight: 5, arbitrary: fc.constantFrom<unknown>(...AWKWARD) },
   { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 3, stringUnit: "binary" }) },
 );
@@ -45,14 +46,23 @@ function replaced(value: any, [key, ...rest]: Path, junk: unknown): unknown {
   return copy;
 }
 
-/** A valid body with one part replaced. Its `clientId`s are new, or a stored answer would hide the junk. */
+/** Its first `clientId` is new, or a stored answer would hide the junk. */
+function spoil(body: unknown, path: Path, junk: unknown) {
+  const fresh = JSON.stringify(body).replace(/"clientId":"[^"]+"/, `"clientId":"${randomUUID()}"`);
+  return replaced(JSON.parse(fresh), path, junk);
+}
+
+/** A valid body with one part replaced. */
 export function mutated(body: unknown) {
   return fc
-    .tuple(fc.constantFrom(...pathsIn(body)), junkValue, fc.noBias(fc.uuid()))
-    .map(([path, junk, id]) => {
-      const fresh = JSON.stringify(body).replace(/"clientId":"[^"]+"/, `"clientId":"${id}"`);
-      return replaced(JSON.parse(fresh), path, junk);
-    });
+    .tuple(fc.constantFrom(...pathsIn(body)), junkValue)
+    .map(([path, junk]) => spoil(body, path, junk));
+}
+
+/** The likeliest junk in every part of a body, which chance alone would miss. */
+export function sweep(body: unknown) {
+  const likeliest = [null, {}, "a\0\ud800", 2 ** 31, "<deep>"];
+  return pathsIn(body).flatMap((path) => likeliest.map((junk) => spoil(body, path, junk)));
 }
 
 const png = pngBytes();
