@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import RouteMapView, { HAS_STREET_MAP } from "@/components/map/RouteMapView";
 import NextStep from "@/components/run/NextStep";
@@ -13,7 +14,8 @@ import { goTo } from "@/utils/goTo";
 
 function LiveMap(): ReactElement {
   const [position, setPosition] = useState<Point | null>(null);
-  useEffect(() => watchPosition(setPosition), []);
+  // A tab stays mounted once it has been opened, and would keep the GPS on all day.
+  useFocusEffect(useCallback(() => watchPosition(setPosition), []));
   return <RouteMapView stops={useStops()} position={position} onSelectStop={goTo.stop} />;
 }
 

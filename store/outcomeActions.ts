@@ -7,7 +7,7 @@ import { deliverAction, failAction } from "@/services/sync/riderActions";
 import type { ActionDraft } from "@/services/sync/types";
 import { attempt } from "@/utils/attempt";
 import { blankDraft, isWorthKeeping, photoSlots } from "@/utils/outcomeDraft";
-import type { OutcomeDraft } from "./draftShelf";
+import { readDrafts, writeDraft, type OutcomeDraft } from "./draftShelf";
 import { arrivalTime, useDraftStore } from "./draftStore";
 import { useSyncStore } from "./syncStore";
 import { tapNow } from "./tap";
@@ -36,26 +36,33 @@ export function discardOutcome(id: string): void {
   drafts().put("outcomes", id, null);
 }
 
-function attachPhoto(id: string, name: string): void {
-  const draft = drafts().outcomes[id];
+// The session can end while the camera is open. The photo then waits in its rider's stored form.
+function attachPhoto(userId: string | null, id: string, name: string): void {
+  if (!userId) return;
+  const signedIn = userId === drafts().userId;
+  const draft = (signedIn ? drafts() : readDrafts(userId)).outcomes[id];
   if (!draft) return;
   const { field, most } = photoSlots(draft);
-  editOutcome(id, { [field]: [...draft[field], name].slice(-most) });
+  const withPhoto = { ...draft, [field]: [...draft[field], name].slice(-most) };
+  if (signedIn) drafts().put("outcomes", id, withPhoto);
+  else writeDraft(userId, "outcomes", id, withPhoto);
 }
 
 export function addOutcomePhoto(id: string, source: "camera" | "files"): Promise<boolean> {
   return attempt("Could not add the photo", async () => {
+    const { userId } = drafts();
     const name = await (source === "camera" ? takePhoto : choosePhoto)(photoPurpose(id));
-    if (name) attachPhoto(id, name);
+    if (name) attachPhoto(userId, id, name);
   });
 }
 
 /** After Android killed the app behind the camera: gives the stop whose form got the photo. */
 export async function recoverOutcomePhoto(): Promise<string | null> {
-  const recovered = await recoverPhoto(photoPurpose());
+  const [{ userId }, prefix] = [drafts(), photoPurpose()];
+  const recovered = await recoverPhoto(prefix);
   if (!recovered) return null;
-  const id = recovered.purpose.slice(photoPurpose().length);
-  attachPhoto(id, recovered.name);
+  const id = recovered.purpose.slice(prefix.length);
+  attachPhoto(userId, id, recovered.name);
   return id;
 }
 

@@ -111,6 +111,26 @@ it("returns to the filled form, photo included, after a kill behind the camera",
   );
 });
 
+it("keeps a photo that was taken while the session ended", async () => {
+  const { rider, stops } = await riderWith(1);
+  const app = await signedIn(rider);
+  const { openOutcome, addOutcomePhoto } = app.load("store/outcomeActions");
+  const drafts = app.load("store/draftStore").useDraftStore.getState;
+  openOutcome(stops[0].id);
+  phone.camera.meanwhile = async () => {
+    await query(`delete from sessions where user_id = '${rider.id}'`);
+    await app.session().reloadUser();
+  };
+
+  await addOutcomePhoto(stops[0].id, "camera");
+  expect(app.session().status).toBe("signedOut");
+  expect(drafts().outcomes).toEqual({});
+
+  await app.session().signIn(rider.mobile, PASSWORD);
+  const [photo] = drafts().outcomes[stops[0].id].photos;
+  expect(await app.load("lib/fileVault").fileVault.exists(photo)).toBe(true);
+});
+
 it("says that a full disk stopped the save, and keeps the form", async () => {
   const { ui, rider } = await onOutcomeForm();
   await fillDelivery(ui);
@@ -157,6 +177,19 @@ describe("Route Map", () => {
     await ui.byId("rider-position");
     await ui.byId(`stop-${stops[0].awb}`);
     expect(ui.view.queryByTestId("google-map")).toBeNull();
+  });
+
+  it("reads the GPS only while it is on show", async () => {
+    const app = await signedIn((await riderWith(rows)).rider);
+    const stop = jest.fn();
+    const watch = jest.spyOn(app.load("services/location"), "watchPosition").mockReturnValue(stop);
+    const ui = await showScreens(app, "/run/map");
+    await eventually(() => expect(watch).toHaveBeenCalledTimes(1));
+
+    await ui.press("Profile");
+    await eventually(() => expect(stop).toHaveBeenCalledTimes(1));
+    await ui.press("Map");
+    await eventually(() => expect(watch).toHaveBeenCalledTimes(2));
   });
 
   it("is Google's map with a key, and its pins stop redrawing", async () => {

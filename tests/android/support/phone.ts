@@ -30,6 +30,8 @@ export function newPhone() {
       error: null as { code: string } | null,
       /** The app dies behind the camera, and the photo waits for the next launch. */
       killsApp: false,
+      /** What happens while the rider is in the camera. */
+      meanwhile: async (): Promise<unknown> => undefined,
       pending: null as object | null,
       picture: null as Uint8Array | null,
       opened: [] as string[],

@@ -45,6 +45,7 @@ export const fakeImagePicker = () => ({
   async launchCameraAsync() {
     if (!phone.camera.allowed) throw new Error("User rejected permissions");
     if (phone.camera.error) throw phone.camera.error;
+    await phone.camera.meanwhile();
     if (!phone.camera.killsApp) return pick("camera");
     phone.camera.pending = pick("camera");
     return never();
