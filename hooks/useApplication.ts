@@ -3,7 +3,7 @@ import { isWithStaff } from "@/domain/onboarding";
 import { isInForeground } from "@/lib/presence";
 import { recoverDocumentPhoto } from "@/store/onboardingActions";
 import { useOnboardingStore } from "@/store/onboardingStore";
-import { useSyncStore } from "@/store/syncStore";
+import { onReadsOutdated, useSyncStore } from "@/store/syncStore";
 import { viewOf, type ApplicationView } from "@/utils/applicationView";
 import { attempt } from "@/utils/attempt";
 
@@ -33,10 +33,7 @@ export function useApplicationUpkeep(): void {
       for (const what of ["application", "branches", "lessons"] as const) void load(what);
     }
     loadAll();
-    return useSyncStore.subscribe(({ link, refusals }, before) => {
-      const reconnected = link !== before.link && (link === "live" || link === "http");
-      if (reconnected || refusals.length > before.refusals.length) loadAll();
-    });
+    return onReadsOutdated(loadAll);
   }, [load]);
 
   useEffect(() => {

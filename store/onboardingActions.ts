@@ -10,38 +10,14 @@ import { newId } from "@/lib/ids";
 import { pickDocument, photoAsDocument, type KeptDocument } from "@/services/documents";
 import { recoverPhoto, takePhoto } from "@/services/photos";
 import { ONBOARDING_ACTIONS } from "@/utils/applicationView";
-import { attempt } from "@/utils/attempt";
+import { dismissRefused, queueRecord, type Write } from "./records";
 import { useSessionStore } from "./sessionStore";
 import { useSyncStore } from "./syncStore";
 
 export type DocumentSource = "camera" | "files";
 
-interface Write {
-  kind: string;
-  subject: string;
-  label: string;
-  path: string;
-  fields?: object;
-}
-
-/** A new try takes the place of the one that was refused. */
-function dismissRefusals(kind: string, subject: string, path?: string): void {
-  const { refusals, dismissRefusal } = useSyncStore.getState();
-  for (const refusal of refusals) {
-    if (refusal.kind === kind && refusal.subject === subject && refusal.record?.path === path) {
-      dismissRefusal(refusal.id);
-    }
-  }
-}
-
-/** Resolves to whether the outbox took it, and has told the user if not. */
-function send({ path, fields, ...action }: Write): Promise<boolean> {
-  return attempt("Could not save it on this phone", () => {
-    const body = { ...fields, clientId: newId() };
-    useSyncStore.getState().submit({ ...action, record: { path, body, expect: "application" } });
-    dismissRefusals(action.kind, action.subject, path);
-  });
-}
+const send = (write: Omit<Write, "expect">): Promise<boolean> =>
+  queueRecord({ ...write, expect: "application" });
 
 export function saveDetails(details: TypedDetails): Promise<boolean> {
   return send({
@@ -98,7 +74,7 @@ async function queueDocument(kind: DocumentKind, file: KeptDocument): Promise<vo
     await fileVault.remove(file.name);
     throw error;
   }
-  dismissRefusals(ONBOARDING_ACTIONS.document, kind);
+  dismissRefused(ONBOARDING_ACTIONS.document, kind);
 }
 
 /** Rejects with words for the applicant, having stored nothing. */

@@ -4,7 +4,7 @@ import { ApiError } from "@/services/api";
 import type { WaitingAction } from "@/services/sync/types";
 import { errorText } from "@/utils/words";
 import { currentApi, useSessionStore } from "./sessionStore";
-import { onAnswered, onFeed, useSyncStore } from "./syncStore";
+import { onAnswered, onFeed, onReadsOutdated, useSyncStore } from "./syncStore";
 
 /** Something that staff read from the server, and how it stays current. */
 export interface Source<Data> {
@@ -124,10 +124,7 @@ onAnswered(({ id }) => {
   reloadAll();
 });
 
-useSyncStore.subscribe(({ link, refusals }, before) => {
-  const reconnected = link !== before.link && (link === "live" || link === "http");
-  if (reconnected || refusals.length > before.refusals.length) reloadAll();
-});
+onReadsOutdated(reloadAll);
 
 useSessionStore.subscribe(({ user }, before) => {
   if (user?.id !== before.user?.id) useStaffReads.setState({ reads: {} });

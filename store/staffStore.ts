@@ -9,12 +9,10 @@ import type {
   ReassignReason,
   RunDetail,
 } from "@/domain/staff";
-import { newId } from "@/lib/ids";
-import type { ActionDraft } from "@/services/sync/types";
-import { attempt } from "@/utils/attempt";
 import { counted } from "@/utils/words";
+import { queueRecord, type Write } from "./records";
 import { useSessionStore } from "./sessionStore";
-import { onAnswered, useSyncStore } from "./syncStore";
+import { onAnswered } from "./syncStore";
 
 /** The kinds of staff action. The subject of each is its run's id. */
 export type StaffKind = "reassignment" | "handover" | "claim" | "debrief-review";
@@ -45,28 +43,7 @@ interface StaffState {
   markReviewed(detail: RunDetail, debrief: Debrief): Promise<boolean>;
 }
 
-interface Write extends Pick<ActionDraft, "subject" | "label"> {
-  kind: StaffKind;
-  path: string;
-  expect: string;
-  fields: object;
-}
-
-const withoutId = (body: object): string => JSON.stringify({ ...body, clientId: undefined });
-
-function send({ path, expect, fields, ...action }: Write): Promise<boolean> {
-  return attempt("Could not save it on this phone", () => {
-    const { waiting, refusals, submit, dismissRefusal } = useSyncStore.getState();
-    const isDoubleTap = waiting.some(
-      ({ record }) => record?.path === path && withoutId(record.body) === withoutId(fields),
-    );
-    if (isDoubleTap) return;
-    submit({ ...action, record: { path, expect, body: { ...fields, clientId: newId() } } });
-    // This try takes the place of the one that was refused.
-    for (const { id, subject, record } of refusals)
-      if (subject === action.subject && record?.path === path) dismissRefusal(id);
-  });
-}
+const send: (write: Write & { kind: StaffKind }) => Promise<boolean> = queueRecord;
 
 export const useStaffStore = create<StaffState>((set) => ({
   typed: {},
@@ -122,6 +99,10 @@ onAnswered(({ kind, subject }) => {
   if (kind === ("reassignment" satisfies StaffKind)) useStaffStore.setState({ movedFrom: subject });
 });
 
-useSessionStore.subscribe(({ user }, before) => {
-  if (user?.id !== before.user?.id) useStaffStore.setState({ typed: {}, movedFrom: null });
+// What was typed outlasts a session that expires, but is never shown to another user.
+let typist = useSessionStore.getState().user?.id;
+useSessionStore.subscribe(({ user }) => {
+  if (!user || user.id === typist) return;
+  typist = user.id;
+  useStaffStore.setState({ typed: {}, movedFrom: null });
 });

@@ -39,6 +39,14 @@ export const useSyncStore = create<SyncStoreState>(() => ({
   discardProof: (id) => activeEngine().discardProof(id),
 }));
 
+/** For data read over HTTP: the connection is back, or a refusal shows that it was out of date. */
+export function onReadsOutdated(listener: () => void): () => void {
+  return useSyncStore.subscribe(({ link, refusals }, before) => {
+    const reconnected = link !== before.link && (link === "live" || link === "http");
+    if (reconnected || refusals.length > before.refusals.length) listener();
+  });
+}
+
 function reopen(user: User): SyncEngine {
   const { token, expire } = useSessionStore.getState();
   const engine = openEngine({ user, token }, () => expire(token));
