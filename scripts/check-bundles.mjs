@@ -13,7 +13,13 @@ process.on("exit", () => rmSync(folder, { recursive: true, force: true }));
 // With source maps, debug information stays out of the bytecode, as in a release build.
 const options = ["-p", "android", "-p", "ios", "--source-maps", "--output-dir", folder];
 runNode(["node_modules/expo/bin/cli", "export", ...options], {
-  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
+  env: {
+    EXPO_PUBLIC_SERVER_URL: "https://courier.example.com",
+    ...process.env,
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+    CI: "1",
+  },
 });
 
 const { fileMetadata } = JSON.parse(readFileSync(join(folder, "metadata.json"), "utf8"));
