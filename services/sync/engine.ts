@@ -177,9 +177,5 @@ export function createSyncEngine(deps: SyncDeps): SyncEngine {
       wake();
       changed();
     },
-    heldFiles: () => [
-      ...[...outbox.entries].flatMap(fileNames),
-      ...[...outbox.unreadable].flatMap((item) => item.fileNames),
-    ],
   };
 }

@@ -84,7 +84,7 @@ function isReadable(action: StoredAction | undefined): action is StoredAction {
   );
 }
 
-// Whatever can still be made out, so that a sweep of the vault spares the photos.
+// Whatever can still be made out, so that deleting the action deletes its photos.
 function fileNamesIn(text: string): string[] {
   return (text.match(/"name":"[^"]+/g) ?? []).map((found) => found.slice('"name":"'.length));
 }

@@ -191,7 +191,5 @@ export interface SyncEngine {
   discardProof(id: string): void;
   /** Puts proof that needs attention back in the queue. */
   retryRefusal(id: string): void;
-  /** Names of the files that waiting actions and refusals still need. */
-  heldFiles(): string[];
   stop(): void;
 }

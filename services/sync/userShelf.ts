@@ -1,7 +1,7 @@
 import { parseJsonObject } from "@/services/api";
 import type { Shelf } from "./types";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export interface ShelfItem<T> {
   key: string;
@@ -41,15 +41,14 @@ export function openUserShelf(
   let failing = false;
 
   return {
-    read: <T>(prefix: string) =>
-      shelf
-        .keys()
-        .filter((key) => key.startsWith(root + prefix))
-        .sort()
-        .map((key) => {
-          const text = shelf.get(key) ?? "";
-          return { key: key.slice(root.length), text, value: decode<T>(text) };
-        }),
+    read<T>(prefix: string) {
+      const start = root + prefix;
+      const keys = shelf.keys().filter((key) => key.startsWith(start));
+      return keys.sort().map((key) => {
+        const text = shelf.get(key) ?? "";
+        return { key: key.slice(root.length), text, value: decode<T>(text) };
+      });
+    },
     writeNow: (key, value) => shelf.set(root + key, encode(value)),
     write(key, value) {
       unwritten.push({ key, value });

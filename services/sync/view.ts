@@ -21,7 +21,7 @@ export const heldProofId = (entry: OutboxEntry): string => `${entry.action.id}:p
 const WAITING: StopSync = { state: "waiting" };
 
 /** The stored run with the unanswered parts of `entries` laid over it. */
-export function overlay(stored: RunSnapshot, entries: Iterable<OutboxEntry>): RunSnapshot {
+function overlay(stored: RunSnapshot, entries: Iterable<OutboxEntry>): RunSnapshot {
   const draft = draftRun(stored);
   for (const entry of entries) {
     const { events, record } = entry.action;
@@ -89,8 +89,18 @@ export function createView({ ledger, troubleOf, distanceKm }: ViewSources): () =
     const old = shown.get(entry);
     if (old && old.lastError === lastError && old.nextTryAt === nextTryAt) return old;
     const { id, createdAt, kind, subject, label, events, record, files } = entry.action;
-    const draft = { kind, subject, label, events, record, files };
-    const action = { ...draft, id, createdAt, lastError, nextTryAt };
+    const action = {
+      id,
+      createdAt,
+      kind,
+      subject,
+      label,
+      events,
+      record,
+      files,
+      lastError,
+      nextTryAt,
+    };
     shown.set(entry, action);
     return action;
   }

@@ -116,7 +116,7 @@ describe("proof that the server will not store", () => {
 
     phone.engine.dismissRefusal(refusal.id);
     expect(phone.state().refusals).toEqual([refusal]);
-    expect(phone.engine.heldFiles()).toEqual(files!.map((file) => file.name));
+    expect([...phone.vault.files.keys()]).toEqual(files!.map((file) => file.name));
 
     phone.network.intercept = () => {};
     phone.engine.retryRefusal(refusal.id);

@@ -19,7 +19,8 @@ describe("a rider's phone and the real server", () => {
 
     expect(phone.state().waiting).toHaveLength(2);
     expect(phone.stops().map((stop) => stop.status)).toEqual(["delivered", "delivered"]);
-    expect(phone.engine.heldFiles().sort()).toEqual([...phone.vault.files.keys()].sort());
+    const held = phone.state().waiting.flatMap(({ files = [] }) => files.map((file) => file.name));
+    expect(held.sort()).toEqual([...phone.vault.files.keys()].sort());
 
     await until(() => expect(phone.state().link).toBe("offline"));
     phone.goOnline();

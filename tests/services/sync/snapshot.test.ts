@@ -216,7 +216,7 @@ describe("the phone's storage", () => {
       refusals: [{ code: "unreadable", holdsProof: true }],
     });
     expect(phone.shelf.get(key)).toBe(spoiled);
-    expect(phone.engine.heldFiles()).toEqual(files!.map((file) => file.name));
+    expect([...phone.vault.files.keys()]).toEqual(files!.map((file) => file.name));
     expect(await outcomes()).toMatchObject([{ shipmentId: ids[1] }]);
   });
 

@@ -31,7 +31,9 @@ it("opens and sends an outbox that release 0.1 left half sent", async () => {
   phone.engine.stop();
   for (const [key, value] of Object.entries(JSON.parse(text)))
     phone.shelf.set(key, JSON.stringify(value));
-  for (const name of phone.relaunch().heldFiles()) phone.vault.files.set(name, imageBytes(name));
+  const { waiting } = phone.relaunch().getState();
+  for (const { name } of waiting.flatMap(({ files = [] }) => files))
+    phone.vault.files.set(name, imageBytes(name));
 
   expect(phone.state().waiting.map((action) => action.label)).toEqual([
     "Delivered FIX1",
