@@ -112,14 +112,13 @@ describe("the connection", () => {
   it("tries again after a refusal that is not about the session", async () => {
     const { server, phone } = await newDay(1);
     phone.goOffline();
-    const outage = vi
-      .spyOn(server.running().context.database.db, "select")
-      .mockImplementation(() => {
-        throw new Error("Database down");
-      });
-    phone.goOnline();
-    await until(() => expect(phone.state().link).toBe("http"));
-    outage.mockRestore();
+    await server.query("alter table sessions rename to sessions_away");
+    try {
+      phone.goOnline();
+      await until(() => expect(phone.state().link).toBe("http"));
+    } finally {
+      await server.query("alter table sessions_away rename to sessions");
+    }
     phone.clock.advance(1000);
     await until(() => expect(phone.state().link).toBe("live"));
     expect(phone.onUnauthorized).not.toHaveBeenCalled();
