@@ -27,7 +27,7 @@ export default function SignOutButton(): ReactElement {
         </Text>
       )}
       <Button
-        variant="danger"
+        variant="secondary"
         icon={LogOut}
         label="Sign out"
         busy={busy}

@@ -19,7 +19,7 @@ const AFTER_APPROVAL = "Today's Run opens here as soon as you are approved.";
 function newsOf(application: ApplicationView): [headline: string, detail: string] {
   const { status, unsent, branchName, rejectReason } = application;
   if (unsent.includes("submit"))
-    return ["Saved on this phone", "It is sent by itself, after your documents."];
+    return ["Saved on this phone", "It is sent automatically, after your documents."];
   if (status === "draft") return ["Not with the branch yet", "Finish the steps, then submit."];
   if (status === "rejected") return ["Put this right, then submit again", rejectReason ?? ""];
   if (status === "approved") return [`Welcome to ${branchName}`, "Opening Today's Run."];

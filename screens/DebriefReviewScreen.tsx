@@ -23,7 +23,7 @@ function DebriefReview({ detail }: OfRun): ReactElement {
   const action =
     debrief && !debrief.reviewed
       ? {
-          label: waiting ? "Waiting for the server" : "Mark reviewed",
+          label: waiting ? "Waiting to sync" : "Mark reviewed",
           disabled: waiting,
           onPress: () => void markReviewed(detail, debrief),
         }

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { applyGoTo } from "@/components/onboarding/applyGoTo";
 import StepRow from "@/components/onboarding/StepRow";
 import { preparationSteps, WAITING, type NextStep } from "@/components/onboarding/steps";
@@ -71,9 +70,7 @@ export default function OnboardingStepsScreen(): ReactElement {
       ) : (
         <Unloaded what="application" />
       )}
-      <View className="grow justify-end">
-        <SignOutButton />
-      </View>
+      <SignOutButton />
       <Sheet
         visible={asking}
         title="Still to do before you submit"

@@ -11,6 +11,7 @@ import { MAP_APP_LABELS, RIDER_TYPE_LABELS, VEHICLE_LABELS } from "@/constants/l
 import { useMapApp } from "@/hooks/useMapApp";
 import { useRunStore } from "@/store/runStore";
 import { useSessionStore } from "@/store/sessionStore";
+import { mobileLabel } from "@/utils/words";
 
 const MAP_APPS = optionsOf(MAP_APP_LABELS);
 
@@ -25,7 +26,8 @@ export default function ProfileScreen(): ReactElement | null {
         <View className="px-4 py-3">
           <Text variant="heading">{user.name}</Text>
           <Text variant="caption" color="muted">
-            {user.riderType ? RIDER_TYPE_LABELS[user.riderType] : "Rider"} · +91 {user.mobile}
+            {user.riderType ? RIDER_TYPE_LABELS[user.riderType] : "Rider"} ·{" "}
+            {mobileLabel(user.mobile)}
           </Text>
         </View>
         <Row divider title="Branch" value={user.branchName ?? "Not set"} />

@@ -49,7 +49,7 @@ function StopProof({ detail }: OfRun): ReactElement {
         </View>
         <Text variant="strong">{stop.customerName}</Text>
         <Text variant="caption" color="muted">
-          {stop.address} {stop.pincode}
+          {stop.address}, {stop.pincode}
         </Text>
       </Card>
       {delivered && (

@@ -5,6 +5,7 @@ import Row from "@/components/ui/Row";
 import Text from "@/components/ui/Text";
 import { VEHICLE_LABELS } from "@/constants/labels";
 import type { ApplicationView } from "@/utils/applicationView";
+import { mobileLabel } from "@/utils/words";
 import { birthDateLabel } from "./birthDate";
 import ProgressBadge from "./ProgressBadge";
 
@@ -28,7 +29,7 @@ export default function ApplicantFacts({
         {status === "rejected" && <Text color="danger">{rejectReason}</Text>}
       </View>
       <Row divider title="Date of birth" value={birthDateLabel(details.dateOfBirth)} />
-      <Row divider title="Mobile" value={details.mobile} />
+      <Row divider title="Mobile" value={mobileLabel(details.mobile)} />
       <Row divider title="City" value={details.city} />
       <Row divider title="Vehicle" value={VEHICLE_LABELS[details.vehicle]} />
       <Row divider title="Lessons passed" value={`${passed} of ${training.length}`} />

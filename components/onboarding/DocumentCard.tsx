@@ -22,8 +22,10 @@ export default function DocumentCard({ slot, waiting, children }: DocumentCardPr
         <Text variant="heading" role="heading" aria-level={2} className="grow">
           {DOCUMENT_LABELS[kind]}
         </Text>
-        {(decided || !waiting) && <ProgressBadge state={document?.status ?? "missing"} />}
-        {waiting && <ProgressBadge state="waiting" />}
+        <View className="max-w-full flex-row flex-wrap gap-x-2 gap-y-1">
+          {(decided || !waiting) && <ProgressBadge state={document?.status ?? "missing"} />}
+          {waiting && <ProgressBadge state="waiting" />}
+        </View>
       </View>
       {document?.status === "rejected" && <Text color="danger">{document.reason}</Text>}
       {children}

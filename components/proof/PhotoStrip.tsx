@@ -58,7 +58,7 @@ export default function PhotoStrip({
           <Button
             variant="secondary"
             icon={Images}
-            label="From files"
+            label="Choose file"
             disabled={busy}
             onPress={() => onAdd("files")}
             className="grow"

@@ -16,6 +16,7 @@ import { useScrollToProblem } from "@/hooks/useScrollToProblem";
 import type { DebriefDraft } from "@/store/draftShelf";
 import { useDraftStore } from "@/store/draftStore";
 import { useRunStore } from "@/store/runStore";
+import { useSyncStore } from "@/store/syncStore";
 import { dayLabel } from "@/utils/dates";
 import { goTo } from "@/utils/goTo";
 
@@ -27,6 +28,7 @@ const ANSWERS = [
 
 export default function DebriefForm({ run }: { run: Run }): ReactElement {
   const parcels = useStops().filter(needsReturn);
+  const claims = useSyncStore((sync) => sync.snapshot?.claims);
   const draft = useDraftStore((drafts) => drafts.debriefs[run.id] ?? BLANK);
   const put = useDraftStore((drafts) => drafts.put);
   const submitDebrief = useRunStore((state) => state.submitDebrief);
@@ -62,6 +64,11 @@ export default function DebriefForm({ run }: { run: Run }): ReactElement {
                 <Text variant="caption" color="muted">
                   {awb} · {failReason ? FAIL_REASON_LABELS[failReason] : STATUS_LABELS[status]}
                 </Text>
+                {claims?.some((claim) => claim.shipmentId === id) && (
+                  <Text variant="label" color="warning">
+                    You recorded a delivery. It is under review.
+                  </Text>
+                )}
               </View>
               <OptionGroup
                 label="Returned to the branch?"

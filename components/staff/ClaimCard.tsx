@@ -20,7 +20,7 @@ import type { OfRun } from "./WithRun";
 
 const STATES = {
   open: { label: "Under review", tone: "warning", icon: TriangleAlert },
-  waiting: { label: "Waiting for the server", tone: "info", icon: CloudUpload },
+  waiting: { label: "Waiting to sync", tone: "warning", icon: CloudUpload },
   accepted: { label: "Accepted", tone: "positive", icon: CircleCheck },
   dismissed: { label: "Dismissed", tone: "neutral", icon: CircleX },
 } as const;

@@ -33,7 +33,7 @@ export default function RunNotices({ runId, kinds }: RunNoticesProps): ReactElem
         <RefusalNotice key={refusal.id} refusal={refusal} />
       ))}
       {waiting.filter(wanted).map(({ id, label }) => (
-        <Notice key={id} icon={CloudUpload} title="Waiting for the server" message={label} />
+        <Notice key={id} icon={CloudUpload} title="Waiting to sync" message={label} />
       ))}
     </>
   );

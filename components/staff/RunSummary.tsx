@@ -14,7 +14,7 @@ import { useLiveRider, useServerNow } from "@/hooks/useStaffData";
 import { useStaffStore } from "@/store/staffStore";
 import { staffGoTo } from "@/utils/staffGoTo";
 import { heardLabel, signedRupees } from "@/utils/staffWords";
-import { counted } from "@/utils/words";
+import { counted, mobileLabel } from "@/utils/words";
 import RunBadges from "./RunBadges";
 import RunNotices from "./RunNotices";
 import type { OfRun } from "./WithRun";
@@ -47,11 +47,11 @@ export default function RunSummary({ detail }: OfRun): ReactElement {
         <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
           <Stat label="Open" value={run.open} />
           <Stat label="Delivered" value={run.delivered} color="positive" />
-          <Stat label="Failed" value={run.failed} />
+          <Stat label="Failed" value={run.failed} color={run.failed > 0 ? "danger" : "ink"} />
           <Stat label="Cash on hand" value={formatRupees(run.cash.onHand)} />
         </View>
         <Text variant="caption" color="muted">
-          {heardLabel(rider.heardAt, now)} · {rider.mobile}
+          {heardLabel(rider.heardAt, now)} · {mobileLabel(rider.mobile)}
         </Text>
       </Card>
       <Card flush>

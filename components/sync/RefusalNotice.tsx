@@ -22,7 +22,9 @@ export default function RefusalNotice({ refusal }: { refusal: Refusal }): ReactE
               ? "This phone has the only copy. Once deleted, it cannot be brought back."
               : "The server did not store this. It is still on this phone: show it to your branch."}
           </Text>
-          <Button size="compact" label="Try again" onPress={retry} />
+          {refusal.code !== "unreadable" && (
+            <Button size="compact" label="Try again" onPress={retry} />
+          )}
           <Button
             size="compact"
             variant="secondary"
@@ -35,7 +37,7 @@ export default function RefusalNotice({ refusal }: { refusal: Refusal }): ReactE
         </>
       ) : (
         <>
-          {refusal.kind === "outcome" && (
+          {refusal.kind === "outcome" && refusal.code !== "file_missing" && (
             <Text variant="caption">Any proof and cash you recorded are kept for your branch.</Text>
           )}
           <Button size="compact" variant="secondary" label="Dismiss" onPress={dismiss} />

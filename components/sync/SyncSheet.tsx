@@ -35,7 +35,9 @@ export default function SyncSheet({ onClose }: { onClose: () => void }): ReactEl
       ))}
       {waiting.length > 0 ? (
         <>
-          <Text color="muted">Saved on this phone. Each is sent by itself, in this order.</Text>
+          <Text color="muted">
+            Saved on this phone. They are sent automatically, in this order.
+          </Text>
           <Card flush>
             {waiting.slice(0, MOST_LISTED).map((action, index) => (
               <Row

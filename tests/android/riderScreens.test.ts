@@ -1,5 +1,16 @@
+import { deliver, runEvent } from "../support/builders";
 import { PASSWORD } from "../support/world";
-import { allSent, pingsOf, proofsOf, query, riderWith, signedIn, tap } from "./support/day";
+import {
+  allSent,
+  anyMobile,
+  pingsOf,
+  proofsOf,
+  query,
+  riderWith,
+  signedIn,
+  tap,
+  world,
+} from "./support/day";
 import { wipeCache } from "./support/disk";
 import { deliverLocations, eventually, launch, takeReports } from "./support/launch";
 import { HERE, locationAt, phone } from "./support/phone";
@@ -166,6 +177,27 @@ it("does not start a run without location, and links to settings", async () => {
 
   await eventually(() => expect(phone.links.opened).toEqual(["settings"]));
   expect(ui.sync().snapshot.run.status).toBe("planned");
+});
+
+it("says in the debrief that a released parcel's delivery is under review", async () => {
+  const { branch, rider, staff, run, stops } = await riderWith(2);
+  const other = await world.addRider(branch, { mobile: anyMobile() });
+  await staff.post("/reassignments", {
+    clientId: crypto.randomUUID(),
+    shipmentIds: stops.map((stop) => stop.id),
+    fromRiderId: rider.id,
+    toRiderId: other.id,
+    reason: "partial",
+  });
+  await rider.send(deliver(stops[0]), runEvent(run, "close"));
+
+  const ui = await showScreens(await signedIn(rider), "/run/debrief");
+
+  const { within } = require("@testing-library/react-native/pure");
+  const hints = async ({ awb }: any) =>
+    within(await ui.byId(`parcel-${awb}`)).queryAllByText(/under review/);
+  expect(await hints(stops[0])).toHaveLength(1);
+  expect(await hints(stops[1])).toHaveLength(0);
 });
 
 describe("Route Map", () => {

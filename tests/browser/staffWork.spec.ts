@@ -121,7 +121,7 @@ test("a handover made offline waits, is refused when the cash has changed, and k
   await expect(shown(page, "Write a note saying why you are flagging it.")).toBeVisible();
   await field(page, "Note").fill("Says the cash is at home");
   await button(page, "Confirm and flag").click();
-  await expect(shown(page, "Waiting for the server")).toBeVisible();
+  await expect(shown(page, /^Waiting to sync$/)).toBeVisible();
 
   await ok(decide(staff, (await detailOf(staff, run)).claims[0], "accept"));
   await page.context().setOffline(false);
