@@ -1,6 +1,6 @@
-import { randomBytes } from "node:crypto";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
-import { mkdir, rm } from "node:fs/promises";
+import { randomBytes, randomUUID } from "node:crypto";
+import { existsSync, readFileSync } from "node:fs";
+import { link, mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { syncPath, writeDurably } from "@/server/util/disk";
 
@@ -16,13 +16,16 @@ export function readIfThere(path: string): string | undefined {
   return existsSync(path) ? readFileSync(path, "utf8").trim() : undefined;
 }
 
-/** Exclusive, so that processes starting together on one folder agree on the key. */
+/** Linked into place whole and only if absent, so processes starting together agree on the key. */
 async function createKey(dataDir: string): Promise<void> {
-  const key = `${randomBytes(32).toString("base64url")}\n`;
+  const draft = `${keyFile(dataDir)}.${randomUUID()}`;
+  await writeDurably(draft, `${randomBytes(32).toString("base64url")}\n`);
   try {
-    writeFileSync(keyFile(dataDir), key, { flag: "wx", mode: 0o600, flush: true });
+    await link(draft, keyFile(dataDir));
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== "EEXIST") throw error;
+  } finally {
+    await rm(draft);
   }
   await syncPath(dataDir);
 }
@@ -31,7 +34,7 @@ async function createKey(dataDir: string): Promise<void> {
 export async function operatorKeyFor(dataDir: string): Promise<string> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const given = process.env.COURIER_OPERATOR_KEY;
-  if (!given) await createKey(dataDir);
+  if (!given && !existsSync(keyFile(dataDir))) await createKey(dataDir);
   const key = given || readIfThere(keyFile(dataDir))!;
   if (key.length >= SHORTEST_KEY && /^[!-~]+$/.test(key)) return key;
   const source = given ? "COURIER_OPERATOR_KEY" : keyFile(dataDir);
