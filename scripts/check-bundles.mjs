@@ -14,7 +14,6 @@ process.on("exit", () => rmSync(folder, { recursive: true, force: true }));
 const options = ["-p", "android", "-p", "ios", "--source-maps", "--output-dir", folder];
 runNode(["node_modules/expo/bin/cli", "export", ...options], {
   env: {
-    EXPO_PUBLIC_SERVER_URL: "https://courier.example.com",
     ...process.env,
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
