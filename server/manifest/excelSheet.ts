@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync, zipSync, type Unzipped } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from "fflate";
 import readWorkbook from "read-excel-file/universal";
 import { findHeader, LEAST_HEADINGS } from "./columns";
 import { EXCEL_ROWS, MEGABYTE, UnreadableManifest, type Sheet } from "./sheet";
@@ -60,6 +60,12 @@ async function readSheets(bytes: Uint8Array): Promise<(Sheet & { name: string })
   }
   const paddings = xml.flatMap((part) => [...part.matchAll(/formatCode="(0+)"/g)]);
   const paddedWidth = paddings.reduce((most, [, zeros]) => Math.max(most, zeros!.length), 0);
+
+  // The library reads a formula's error as a blank. Marked as text, it reaches the report.
+  Object.keys(parts).forEach((name, index) => {
+    const shown = xml[index]!.replace(/(<(?:\w+:)?c\s[^<>]*?\bt=["'])e(?=["'])/g, "$1str");
+    if (shown !== xml[index]) parts[name] = strToU8(shown);
+  });
 
   // The library is handed only the parts that were measured.
   const sheets = await readWorkbook(zipSync(parts, { level: 0 }).buffer as ArrayBuffer);

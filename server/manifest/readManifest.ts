@@ -11,6 +11,7 @@ const OLD_OFFICE_SIGNATURE = "d0cf11e0";
 const TOTAL = /^(?:grand |sub-? ?)?totals?(?:$|[\s:])/i;
 /** What Excel's plain "CSV" leaves of a word in an Indian script. */
 const LOST_LETTERS = /(?:^|[\s,])\?{3,}(?:$|[\s,])|^\?[?\s]*$/;
+const FORMULA_ERROR = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!)$/;
 const WORDED_FIELDS: ShipmentField[] = ["customerName", "address"];
 
 export type ManifestShipment = Partial<Record<ShipmentField, string | number>>;
@@ -62,6 +63,9 @@ function addRow(manifest: Manifest, cells: string[], index: number): void {
     const text = cells[column];
     if (!text) continue;
     shipment[field] = COLUMNS[field].read(text);
+    if (FORMULA_ERROR.test(text)) {
+      problems.push({ row, column, message: "is a formula's error. Mend it or clear the cell." });
+    }
     if (WORDED_FIELDS.includes(field) && LOST_LETTERS.test(text)) {
       const message = `has lost its letters to question marks. Save the original as "CSV UTF-8".`;
       problems.push({ row, column, message });

@@ -28,7 +28,9 @@ function sheetXml(rows) {
   const cell = (value, ref) =>
     typeof value === "number"
       ? `<c r="${ref}"><v>${value}</v></c>`
-      : `<c r="${ref}" t="inlineStr"><is><t>${value}</t></is></c>`;
+      : value === "#N/A"
+        ? `<c r="${ref}" t="e"><f>NA()</f><v>#N/A</v></c>`
+        : `<c r="${ref}" t="inlineStr"><is><t>${value}</t></is></c>`;
   const lines = rows.map((cells, index) => {
     const inner = cells.map((value, column) => cell(value, columnLetters(column) + (index + 1)));
     return cells.length > 0 ? `<row r="${index + 1}">${inner.join("")}</row>` : "";

@@ -205,3 +205,13 @@ describe("files that cannot be read", () => {
     await fc.assert(property, { seed: 3, numRuns: 500 });
   });
 });
+
+it.each([
+  ["a workbook", (rows) => xlsx({ Monday: rows })],
+  ["a CSV", csv],
+])("reports a formula's error in an optional column of %s", async (_name, save) => {
+  const manifest = await parseManifest(Buffer.from(save([HEADER, row({ Instructions: "#N/A" })])));
+  expect(problemLines(manifest, [])).toEqual([
+    `Row 2, column L (Instructions): "#N/A" is a formula's error. Mend it or clear the cell.`,
+  ]);
+});
