@@ -1,4 +1,5 @@
 import type { Command } from "commander";
+import { indiaDate } from "@/domain/indiaTime";
 import { formatRupees } from "@/domain/money";
 import type { ImportRefusal, ImportResult } from "@/server/operator/importTypes";
 import { clientCommand, connect, RequestFailed, type ClientOptions } from "./client";
@@ -21,6 +22,9 @@ function printResult(result: ImportResult): void {
       `${counted(result.riders, "rider")}, with ${formatRupees(result.codTotal)} to collect.`,
   );
   for (const { awb, message } of result.notes) print(`${awb}: ${message}`);
+  if (result.date < indiaDate(Date.now())) {
+    warn(`${result.date} is over: only riders still working that day's run will see these stops.`);
+  }
   if (result.dryRun) print("Nothing was stored.");
 }
 

@@ -45,12 +45,14 @@ export async function commitEvents(
 
     const settle = (submission: Submission): PastVerdict | null => {
       const { riderId, arrival } = submission;
-      const { clientId, after, contentHash } = arrival;
+      const { clientId, after, contentHash, event } = arrival;
       // A suspended rider's phone keeps its queue.
       if (riders.get(riderId)?.status !== "active") return null;
       const first = facts.verdicts.get(riderId + clientId);
       if (first) return first.contentHash === contentHash ? first : REUSED;
       if (after && !facts.verdicts.has(riderId + after)) return null;
+      if (event?.type === "run" && event.action === "close" && facts.filling.has(event.runId))
+        return null;
 
       const judgement = judge(ledger, facts, submission);
       const applied = "entry" in judgement ? judgement : null;

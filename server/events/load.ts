@@ -4,7 +4,7 @@ import type { Db } from "@/server/db/database";
 import { runs } from "@/server/db/schema";
 import { asTable, isAnyOf, selectRows } from "@/server/db/sets";
 import { currentStopsQuery, stopsOfRuns, type LedgerStop } from "@/server/ledger/stops";
-import type { RunRow } from "@/server/runs/runs";
+import { awaitingImport, type RunRow } from "@/server/runs/runs";
 import type { Arrival } from "./read";
 
 export interface Submission {
@@ -31,11 +31,13 @@ export interface Facts {
   /** By shipment id: its stop on the run that holds it. */
   stops: Map<string, LedgerStop>;
   runs: Map<string, RunState>;
+  /** Runs that cannot be closed yet, because a large import is still filling them. */
+  filling: Set<string>;
 }
 
 type VerdictRow = Omit<PastVerdict, "entry"> & { key: string; seq: number | null };
 
-/** One query for a batch of status events; run events, which are rare, add up to two. */
+/** One query for a batch of status events; run events, which are rare, add up to three. */
 export async function loadFacts(tx: Db, batch: readonly Submission[]): Promise<Facts> {
   const keys = new Map<string, { u: string; c: string }>();
   const shipmentIds = new Set<string>();
@@ -64,7 +66,8 @@ export async function loadFacts(tx: Db, batch: readonly Submission[]): Promise<F
     ...(found?.stops ?? []),
     ...(closing.size > 0 ? await stopsOfRuns(tx, [...closing]) : []),
   ];
-  const facts: Facts = { verdicts: new Map(), stops: new Map(), runs: new Map() };
+  const filling = await awaitingImport(tx, [...closing]);
+  const facts: Facts = { verdicts: new Map(), stops: new Map(), runs: new Map(), filling };
   for (const { key, seq, ...verdict } of found?.verdicts ?? []) {
     facts.verdicts.set(key, { ...verdict, entry: seq === null ? null : { seq } });
   }

@@ -9,7 +9,7 @@ import type { Member } from "@/server/http/access";
 import { HttpError } from "@/server/http/errors";
 import type { Ledger } from "@/server/ledger/ledger";
 import { lockRiders } from "@/server/ledger/locks";
-import { openClaims } from "@/server/runs/runs";
+import { awaitingImport, openClaims } from "@/server/runs/runs";
 import { stopsInOrder } from "@/server/runs/snapshot";
 import { branchRun } from "./branchRun";
 
@@ -27,6 +27,9 @@ export async function confirmHandover(
   const stops = await stopsInOrder(tx, run);
   const open = openStopsRejection(stops);
   if (open) throw new HttpError(409, open.code, open.message);
+  if ((await awaitingImport(tx, [runId])).has(runId)) {
+    throw new HttpError(503, "unavailable", "An import is still adding stops to this run.");
+  }
   const claims = await openClaims(tx, runId);
   const { expected } = cashFigures(stops, claims);
   if (cashVariance(expected, request.expected) !== 0) {

@@ -20,7 +20,21 @@ async function bigMorning() {
   const { run, shipments } = await server.start(riders[0]);
   await riders[0].send(deliver(shipments[0]));
   const rows = Array.from({ length: 600 }, (_, n) => shipmentRow(riders[n % 3].mobile));
+  const staff = await server.addStaff(branch);
   return {
+    async finishWhatHasArrived() {
+      const stops = (await server.start(riders[0])).shipments;
+      await riders[0].send(
+        ...stops.filter((stop) => stop.status !== "delivered").map((stop) => deliver(stop)),
+      );
+    },
+    handOver: () =>
+      staff.post("/handovers", {
+        clientId: crypto.randomUUID(),
+        runId: run.id,
+        expected: 0,
+        counted: 0,
+      }),
     send: () => server.operator.post("/admin/shipments", { shipments: rows }),
     close: async () => (await riders[0].send(runEvent(run, "close")))[0],
     counts: () => Promise.all(riders.map(async (rider) => (await rider.today()).shipments.length)),
@@ -41,11 +55,16 @@ function beforeTransaction(nth, step) {
 const outage = () => Promise.reject(new Error("Connection terminated"));
 
 it("answers riders while it is applied, and keeps their runs from closing under it", async () => {
-  const { send, close, counts } = await bigMorning();
-  let ack;
-  beforeTransaction(2, async () => (ack = await close()));
+  const { send, close, counts, finishWhatHasArrived, handOver } = await bigMorning();
+  let ack, handover;
+  beforeTransaction(2, async () => {
+    await finishWhatHasArrived();
+    ack = await close();
+    handover = await handOver();
+  });
   expect(await ok(send())).toMatchObject({ added: 600, notes: [] });
-  expect(ack).toMatchObject({ result: "rejected", code: "open_stops" });
+  expect([ack.result, handover.status]).toEqual(["retry", 503]);
+  expect(await close()).toMatchObject({ result: "rejected", code: "open_stops" });
   expect(await counts()).toEqual([201, 200, 200]);
 });
 
