@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { ProofSlot } from "@/domain/proof";
 import type { Context } from "@/server/context";
@@ -15,24 +16,32 @@ interface Slot {
   fill(tx: Db, ref: string): PromiseLike<unknown>;
 }
 
-/** Fills a slot once. The same bytes again get the same ref; proof is never replaced. */
+/** The slot's ref if it holds these bytes, and null if it is empty. Proof is never replaced. */
+async function storedRef(db: Db, slot: Slot, body: unknown): Promise<string | null> {
+  const [filled] = await db
+    .select({ ref: files.ref, sha256: files.sha256 })
+    .from(slot.table)
+    .innerJoin(files, eq(files.ref, slot.table.ref))
+    .where(slot.which);
+  if (!filled) return null;
+  if (Buffer.isBuffer(body) && hash("sha256", body) === filled.sha256) return filled.ref;
+  throw new HttpError(409, "slot_filled", "A different image is already stored here.");
+}
+
 async function fillSlot(
   context: Context,
   rider: Member,
   body: unknown,
   slot: Slot,
 ): Promise<string> {
+  // Looked at first too, so that a repeat or a refusal writes nothing to disk.
+  const earlier = await storedRef(context.database.db, slot, body);
+  if (earlier) return earlier;
   const saved = await saveBytes(context, body, IMAGE_KINDS);
   return context.database.transaction(async (tx) => {
     await lockRiders(tx, [rider.id]);
-    const [filled] = await tx
-      .select({ ref: files.ref, sha256: files.sha256 })
-      .from(slot.table)
-      .innerJoin(files, eq(files.ref, slot.table.ref))
-      .where(slot.which);
-    if (filled?.sha256 === saved.sha256) return filled.ref;
-    if (filled)
-      throw new HttpError(409, "slot_filled", "A different image is already stored here.");
+    const raced = await storedRef(tx, slot, body);
+    if (raced) return raced;
     const receivedAt = new Date(context.now()).toISOString();
     const ref = await recordFile(tx, {
       ...saved,

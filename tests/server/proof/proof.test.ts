@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { rmSync, writeFileSync } from "node:fs";
+import { readdirSync, rmSync, writeFileSync } from "node:fs";
 import { describe, expect, it } from "vitest";
 import { LIMITS } from "@/domain/limits";
 import { deliver, fail, podFor, pngBytes } from "@/tests/support/builders";
@@ -78,7 +78,10 @@ describe("proof images", () => {
       ok(rider.put(path, bytes)),
     ]);
     expect(second).toEqual(first);
+    const onDisk = () => readdirSync(server.running().context.filesDir, { recursive: true });
+    const before = onDisk();
     expect((await rider.put(path, pngBytes())).status).toBe(409);
+    expect(onDisk()).toEqual(before);
     expect(await ok(rider.get(`/files/${first.ref}`))).toEqual(bytes);
   });
 
